@@ -1,2 +1,14 @@
 export * from "./records";
 export * from "./championships";
+export * from "./ids";
+export * from "./limits";
+export * from "./matches";
+export * from "./names";
+export * from "./parseScore";
+export * from "./players";
+export * from "./validateMatch";
+export { calculateExpectedScore, INITIAL_RATING } from "./ratings/elo";
+export { getRating } from "./ratings/ratingHistory";
+export { getPlayerResults, replayLeague, updateReplay } from "./ratings/replay";
+export type * from "./ratings/types";
+export * from "./statistics/standings";
