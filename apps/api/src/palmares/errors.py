@@ -87,3 +87,19 @@ class NotFoundError(ApiError):
 
 class ConflictError(ApiError):
     status_code = 409
+
+
+class TooLargeError(ApiError):
+    status_code = 413
+
+
+class UpdateRequiredError(ApiError):
+    status_code = 426
+
+
+class RateLimitedError(ApiError):
+    status_code = 429
+
+
+class UnavailableError(ApiError):
+    status_code = 503

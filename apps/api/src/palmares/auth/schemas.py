@@ -1,7 +1,7 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import EmailStr, StringConstraints
+from pydantic import AfterValidator, EmailStr, StringConstraints
 
 from palmares.leagues.schemas import PlayerName
 from palmares.schemas import Instant, Schema
@@ -19,7 +19,7 @@ class User(Schema):
 
 
 class CodeRequest(Schema):
-    email: EmailStr
+    email: Annotated[EmailStr, AfterValidator(str.lower)]
     locale: Locale = "en"
 
 

@@ -1,0 +1,73 @@
+"""Session rows and the tokens that name them."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import bindparam, func, insert, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from palmares.auth.models import SessionModel, UserModel
+from palmares.database import Database
+from palmares.errors import ErrorCode, UnauthorizedError
+from palmares.settings import Settings
+
+TOKEN_ALGORITHM = "HS256"
+# The row holds the expiry, not the token, so that use extends a session with no new token.
+SESSION_LIFETIME = timedelta(days=180)
+RENEWAL_INTERVAL = timedelta(days=1)
+
+SELECT_SESSION = (
+    select(
+        UserModel.id,
+        UserModel.display_name,
+        UserModel.avatar_url,
+        SessionModel.expires_at < func.now() + (SESSION_LIFETIME - RENEWAL_INTERVAL),
+    )
+    .join(SessionModel, SessionModel.user_id == UserModel.id)
+    .where(SessionModel.id == bindparam("session_id"), SessionModel.expires_at > func.now())
+)
+
+
+@dataclass(frozen=True)
+class AuthenticatedUser:
+    id: UUID
+    session_id: UUID
+    display_name: str | None
+    avatar_url: str | None
+
+
+async def create_session_token(session: AsyncSession, settings: Settings, user_id: UUID) -> str:
+    session_id = uuid4()
+    await session.execute(
+        insert(SessionModel).values(
+            id=session_id, user_id=user_id, expires_at=func.now() + SESSION_LIFETIME
+        )
+    )
+    key = settings.secret_key.get_secret_value()
+    return jwt.encode({"sid": str(session_id)}, key, TOKEN_ALGORITHM)
+
+
+async def authenticate_token(
+    database: Database, settings: Settings, token: str
+) -> AuthenticatedUser:
+    key = settings.secret_key.get_secret_value()
+    try:
+        claims = jwt.decode(token, key, [TOKEN_ALGORITHM], options={"require": ["sid"]})
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "the token is invalid") from error
+
+    session_id = UUID(claims["sid"])
+    async with database.autocommit_engine.connect() as connection:
+        row = (await connection.execute(SELECT_SESSION, {"session_id": session_id})).one_or_none()
+        if row is None:
+            raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "the session is expired or revoked")
+        user_id, display_name, avatar_url, is_renewal_due = row
+        if is_renewal_due:
+            await connection.execute(
+                update(SessionModel)
+                .where(SessionModel.id == session_id)
+                .values(expires_at=func.now() + SESSION_LIFETIME)
+            )
+    return AuthenticatedUser(user_id, session_id, display_name, avatar_url)

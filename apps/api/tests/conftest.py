@@ -1,0 +1,84 @@
+"""Tests share one temporary database and commit for real, so each makes its own accounts."""
+
+import httpx
+import pytest
+
+from dev.databases import create_temporary_database, migrate_database
+from palmares.app import create_app
+from palmares.services import Services
+from palmares.settings import Settings
+from tests.accounts import Account, FakeMailer, generate_email
+
+UNREACHABLE_RATE_LIMIT = 1_000_000
+
+
+@pytest.fixture(scope="session")
+def anyio_backend():
+    return "asyncio"
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        migrate_database(url)
+        yield url
+
+
+@pytest.fixture(scope="session")
+def settings(database_url, tmp_path_factory):
+    return Settings(
+        database_url=database_url,
+        secret_key="0123456789abcdef" * 4,
+        public_url="https://palmares.test",
+        media_directory=tmp_path_factory.mktemp("media"),
+        code_request_limit_per_address=UNREACHABLE_RATE_LIMIT,
+        verification_limit_per_address=UNREACHABLE_RATE_LIMIT,
+        join_limit_per_address=UNREACHABLE_RATE_LIMIT,
+    )
+
+
+@pytest.fixture(scope="session")
+def mailer():
+    return FakeMailer()
+
+
+@pytest.fixture(scope="session")
+def services(mailer):
+    return Services(mailer=mailer)
+
+
+@pytest.fixture(scope="session")
+async def app(settings, services):
+    app = create_app(settings, services)
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture(scope="session")
+def database(app):
+    return app.state.database
+
+
+@pytest.fixture(scope="session")
+async def client(app):
+    transport = httpx.ASGITransport(app)
+    async with httpx.AsyncClient(transport=transport, base_url="http://palmares.test") as client:
+        yield client
+
+
+@pytest.fixture(scope="session")
+def sign_in(client, mailer):
+    async def sign_in(display_name=None, email=None):
+        email = email or generate_email()
+        await client.post("/auth/code", json={"email": email})
+        response = await client.post(
+            "/auth/verify", json={"email": email, "code": mailer.codes[email]}
+        )
+        body = response.raise_for_status().json()
+        account = Account(id=body["user"]["id"], email=email, token=body["token"])
+        if display_name:
+            update = {"displayName": display_name}
+            (await client.patch("/me", json=update, headers=account.headers)).raise_for_status()
+        return account
+
+    return sign_in
