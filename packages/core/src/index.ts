@@ -12,3 +12,8 @@ export { getRating } from "./ratings/ratingHistory";
 export { getPlayerResults, replayLeague, updateReplay } from "./ratings/replay";
 export type * from "./ratings/types";
 export * from "./statistics/standings";
+export * from "./statistics/badges";
+export * from "./statistics/gameSummary";
+export * from "./statistics/profile";
+export { getDuelCount, getRivalry } from "./statistics/rivalry";
+export type { Duel, HeadToHead, OpponentRecord, Rivalry } from "./statistics/rivalry";

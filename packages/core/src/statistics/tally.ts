@@ -1,3 +1,4 @@
+import type { Match } from "@palmares/api-schema";
 import type { PlayerResult } from "../ratings/types";
 
 /** Counts over rated matches. */
@@ -28,4 +29,21 @@ export function tallyResults(results: readonly PlayerResult[]): ResultTally {
     winRate: matchesPlayed === 0 ? 0 : winCount / matchesPlayed,
     podiumCounts: [winCount, secondCount, thirdCount],
   };
+}
+
+/** The run of first positions after the rated `result`, given the run before it. */
+export function advanceStreak(streak: number, result: PlayerResult): number {
+  return result.position === 1 ? streak + 1 : 0;
+}
+
+/** Groups `items`, which are oldest first, by game: most played first, then most recently played. */
+export function groupByGame<T extends { match: Match }>(items: readonly T[]): [string, T[]][] {
+  const itemsByGameId = new Map<string, T[]>();
+  // Reading newest first makes insertion order the tiebreak of the stable sort.
+  for (const item of [...items].reverse()) {
+    const gameItems = itemsByGameId.get(item.match.gameId);
+    if (gameItems) gameItems.push(item);
+    else itemsByGameId.set(item.match.gameId, [item]);
+  }
+  return [...itemsByGameId].sort((first, second) => second[1].length - first[1].length);
 }
