@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
+
+import { TextField, type TextFieldProps } from "./TextField";
+
+interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+}
+
+/** A `TextField` bound to a react-hook-form field. */
+export function FormTextField<Values extends FieldValues>({
+  control,
+  name,
+  error,
+  ...props
+}: FormTextFieldProps<Values>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message ?? error}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { Switch } from "react-native";
+
+import { medalColors, themeColors, useColors } from "@/theme";
+
+import { ListRow } from "./ListRow";
+
+interface SwitchRowProps {
+  label: string;
+  description?: string;
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactElement {
+  const colors = useColors();
+  return (
+    <ListRow
+      title={label}
+      subtitle={description}
+      trailing={
+        <Switch
+          aria-label={label}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ false: medalColors[1], true: colors.accent }}
+          thumbColor={themeColors.light.surface}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+
+import { type ColorName, textStyles, type TextVariant, useColors } from "@/theme";
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: "left" | "center" | "right";
+}
+
+// System text scaling stops at this size, so that titles and large figures still fit their line.
+const MAX_SCALED_FONT_SIZE = 40;
+
+export function Text({
+  variant = "body",
+  color = "text",
+  align,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const colors = useColors();
+  const textStyle = textStyles[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / textStyle.fontSize)}
+      style={[textStyle, { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { type ReactElement, type Ref, useState } from "react";
+import { TextInput, type TextInputProps } from "react-native";
+
+import { createThemedStyles, fonts, getSpace, RADIUS, useColors, useThemeName } from "@/theme";
+
+import { Column } from "./Layout";
+import { Text } from "./Text";
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** Large, spaced characters, for a sign-in or join code. */
+  isCode?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  isCode = false,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const themeName = useThemeName();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Column gap={2}>
+      <Text variant="label" color="textMuted" aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.textMuted}
+        selectionColor={colors.accent}
+        keyboardAppearance={themeName}
+        maxFontSizeMultiplier={isCode ? 1.3 : undefined}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          isCode && styles.code,
+          isFocused && styles.focused,
+          error !== undefined && styles.invalid,
+          style,
+        ]}
+        {...props}
+      />
+      {error !== undefined && (
+        <Text variant="caption" color="negative" role="alert" aria-live="polite">
+          {error}
+        </Text>
+      )}
+      {error === undefined && hint !== undefined && (
+        <Text variant="caption" color="textMuted">
+          {hint}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  input: {
+    minHeight: 52,
+    paddingHorizontal: getSpace(4),
+    paddingVertical: getSpace(3),
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    fontFamily: fonts.mono,
+    fontSize: 16,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 104, textAlignVertical: "top" },
+  code: { fontFamily: fonts.monoMedium, fontSize: 28, letterSpacing: 8, textAlign: "center" },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.negative },
+}));
