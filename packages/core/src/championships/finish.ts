@@ -1,7 +1,7 @@
 import type { Championship, ChampionshipFinishChange } from "@palmares/api-schema";
 
-import type { LeagueReplay } from "../ratings/types";
 import { getChampionshipTable } from "./table";
+import type { LeagueReplay } from "../ratings/types";
 
 export type FinishPayload = Pick<
   ChampionshipFinishChange,

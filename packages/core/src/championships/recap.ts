@@ -1,5 +1,5 @@
-import type { MatchOutcome, PlayerResult } from "../ratings/types";
 import type { RoundResult } from "./roundResults";
+import type { MatchOutcome, PlayerResult } from "../ratings/types";
 
 export interface Upset {
   winner: PlayerResult;

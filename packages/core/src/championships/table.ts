@@ -1,9 +1,9 @@
 import type { Championship, FinalStanding } from "@palmares/api-schema";
 
 import { compareStrings } from "../names";
+import { getRoundResults, type RoundResult } from "./roundResults";
 import { getRating } from "../ratings/ratingHistory";
 import type { LeagueReplay } from "../ratings/types";
-import { getRoundResults, type RoundResult } from "./roundResults";
 
 export interface RoundScore {
   points: number;
