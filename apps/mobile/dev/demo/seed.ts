@@ -1,6 +1,7 @@
 // Usage: tsx seed.ts [API_URL]
 import { setTimeout } from "node:timers/promises";
 
+import { DEV_API_PORT } from "../ports";
 import { pullLeagues, signIn } from "./apiClient";
 import { FRIDAY_CREW } from "./demoLeagues";
 import { getDemoEmail, seedDemoLeague } from "./seedDemoLeague";
@@ -11,7 +12,7 @@ const POLL_INTERVAL_MS = 500;
 async function waitForServer(apiUrl: string): Promise<void> {
   const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;
   while (Date.now() < deadlineMs) {
-    const response = await fetch(`${apiUrl}/games/attribution`).catch(() => null);
+    const response = await fetch(`${apiUrl}/health`).catch(() => null);
     if (response?.ok) return;
     await setTimeout(POLL_INTERVAL_MS);
   }
@@ -29,7 +30,7 @@ async function seedOnce(apiUrl: string): Promise<void> {
   for (const member of otherMembers) console.log(`  ${getDemoEmail(member)}`);
 }
 
-seedOnce(process.argv[2] ?? "http://localhost:8000").catch((error: unknown) => {
+seedOnce(process.argv[2] ?? `http://localhost:${DEV_API_PORT}`).catch((error: unknown) => {
   console.error("Seeding the demo league failed:", error);
   process.exitCode = 1;
 });
