@@ -51,9 +51,7 @@ export interface PickedImage {
 }
 
 export type ImagePickResult =
-  | { status: "picked"; images: PickedImage[] }
-  | { status: "cancelled" }
-  | { status: "denied" };
+  { status: "picked"; images: PickedImage[] } | { status: "cancelled" } | { status: "denied" };
 
 export interface ImagePicker {
   /** Returns JPEG files in the cache directory whose longer edge is at most `maxEdgePx`. */

@@ -1,0 +1,14 @@
+const createAppConfig = require("./config/createAppConfig");
+
+const { API_URL: apiUrl, PUBLIC_URL: publicUrl = apiUrl } = process.env;
+if (!apiUrl) {
+  throw new Error("API_URL must be set to the server's origin, such as https://api.example.com");
+}
+
+const config = createAppConfig({ applicationId: "app.palmares", assetDirectory: "./assets" });
+
+module.exports = {
+  ...config,
+  experiments: { ...config.experiments, typedRoutes: true },
+  extra: { apiUrl, publicUrl },
+};

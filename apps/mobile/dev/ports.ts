@@ -1,0 +1,2 @@
+export const DEV_API_PORT = 8000;
+export const DEV_METRO_PORT = 8081;

@@ -1,0 +1,14 @@
+import { randomUUID } from "node:crypto";
+
+import { type ApiSession, signIn } from "../../apps/mobile/dev/demo/apiClient";
+import { API_URL } from "./settings";
+
+/** An address that no other test uses. */
+export function createEmail(displayName: string): string {
+  const localPart = displayName.toLowerCase().replace(/[^a-z]/g, "");
+  return `${localPart}.${randomUUID().slice(0, 8)}@example.com`;
+}
+
+export function createAccount(displayName: string): Promise<ApiSession> {
+  return signIn(API_URL, { email: createEmail(displayName), displayName });
+}

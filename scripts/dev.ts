@@ -1,0 +1,63 @@
+import { type ChildProcess, spawn } from "node:child_process";
+import { once } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { DEV_API_PORT, DEV_METRO_PORT } from "../apps/mobile/dev/ports";
+
+const API_URL = `http://localhost:${DEV_API_PORT}`;
+const POLL_INTERVAL_MS = 250;
+
+const children = new Set<ChildProcess>();
+
+function stopAll(exitCode: number): void {
+  process.exitCode ??= exitCode;
+  children.forEach((child) => child.kill());
+}
+
+function isStopping(): boolean {
+  return process.exitCode !== undefined;
+}
+
+function startProcess(command: string, args: string[], stdin: "inherit" | "ignore"): ChildProcess {
+  const child = spawn(command, args, { stdio: [stdin, "inherit", "inherit"] });
+  children.add(child);
+  child.on("exit", () => children.delete(child));
+  child.on("error", (error) => {
+    console.error(`Cannot run ${command}: ${error.message}`);
+    stopAll(1);
+  });
+  return child;
+}
+
+/** Starts a process whose exit stops the others. */
+function startService(...args: Parameters<typeof startProcess>): void {
+  startProcess(...args).on("exit", (exitCode) => stopAll(exitCode ?? 0));
+}
+
+async function waitForApi(): Promise<void> {
+  while (!isStopping()) {
+    const response = await fetch(`${API_URL}/health`).catch(() => null);
+    if (response?.ok) return;
+    await sleep(POLL_INTERVAL_MS);
+  }
+}
+
+async function main(): Promise<void> {
+  process.on("SIGINT", () => stopAll(0));
+  process.on("SIGTERM", () => stopAll(0));
+
+  const serveCommand = ["python", "-m", "dev.serve", "--port", String(DEV_API_PORT)];
+  startService("poetry", ["-C", "apps/api", "run", ...serveCommand], "ignore");
+  await waitForApi();
+  if (isStopping()) return;
+
+  const seed = startProcess("tsx", ["apps/mobile/dev/demo/seed.ts", API_URL], "ignore");
+  const [seedExitCode] = await once(seed, "exit");
+  if (seedExitCode !== 0) stopAll(1);
+  if (isStopping()) return;
+
+  // Expo gets the terminal's input, for its keyboard commands.
+  startService("expo", ["start", "--port", String(DEV_METRO_PORT), "apps/mobile/dev"], "inherit");
+}
+
+void main();
