@@ -1,10 +1,17 @@
 import type { ErrorCode, MatchFields } from "@palmares/api-schema";
-import { MAX_CLOCK_ERROR_MS, MAX_PARTICIPANT_COUNT, MIN_PARTICIPANT_COUNT } from "./limits";
+import {
+  MAX_CLOCK_ERROR_MS,
+  MAX_DURATION_MIN,
+  MAX_NOTE_LENGTH,
+  MAX_PARTICIPANT_COUNT,
+  MIN_PARTICIPANT_COUNT,
+} from "./limits";
 import { renumberPositions } from "./matches";
 
 /** Returns the code with which the server would reject `match`, or null when it is valid. */
 export function validateMatch(match: MatchFields, nowMs: number): ErrorCode | null {
   const { results } = match;
+  if (!isWithinFieldLimits(match)) return "invalid_record";
   if (results.length < MIN_PARTICIPANT_COUNT || results.length > MAX_PARTICIPANT_COUNT) {
     return "invalid_player_count";
   }
@@ -16,6 +23,15 @@ export function validateMatch(match: MatchFields, nowMs: number): ErrorCode | nu
   if (!hasValidCooperativeFlags(match)) return "invalid_record";
   if (Date.parse(match.playedAt) > nowMs + MAX_CLOCK_ERROR_MS) return "future_date";
   return null;
+}
+
+function isWithinFieldLimits({ note, durationMin }: MatchFields): boolean {
+  // The server counts code points, not UTF-16 units.
+  if (note !== null && [...note].length > MAX_NOTE_LENGTH) return false;
+  return (
+    durationMin === null ||
+    (Number.isInteger(durationMin) && durationMin >= 1 && durationMin <= MAX_DURATION_MIN)
+  );
 }
 
 function hasValidPositions({ format, results }: MatchFields): boolean {

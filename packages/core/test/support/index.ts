@@ -1,3 +1,4 @@
 export * from "./builders";
 export * from "./generateLeague";
 export * from "./random";
+export * from "./replay";
