@@ -1,24 +1,13 @@
 import type { Championship } from "@palmares/api-schema";
-import { compareStrings } from "../names";
+import { getChampionIds, getSeasons } from "../championships/seasons";
 import { resolvePlayerId } from "../players";
 import type { LeagueReplay } from "../ratings/types";
 
 /** The finished championships in which the resolved `playerId` ranked first, oldest first. */
 export function getTitles(replay: LeagueReplay, playerId: string): Championship[] {
-  return replay.records.championships
-    .filter(
-      ({ status, deletedAt, finalStandings }) =>
-        status === "finished" &&
-        deletedAt === null &&
-        finalStandings?.some(
-          (standing) =>
-            standing.rank === 1 &&
-            resolvePlayerId(replay.mergedIds, standing.playerId) === playerId,
-        ),
+  return getSeasons(replay.records.championships)
+    .filter((season) =>
+      getChampionIds(season).some((id) => resolvePlayerId(replay.mergedIds, id) === playerId),
     )
-    .sort(
-      (first, second) =>
-        compareStrings(first.finishedAt ?? "", second.finishedAt ?? "") ||
-        compareStrings(first.id, second.id),
-    );
+    .reverse();
 }

@@ -1,12 +1,7 @@
 import { describe, expect, it } from "vitest";
 
-import {
-  buildFinishPayload,
-  getPlayerTitles,
-  getSeasonRecap,
-  getSeasons,
-  replayLeague,
-} from "../../src";
+import { buildFinishPayload, getSeasonRecap, getSeasons, replayLeague } from "../../src";
+import { getTitles } from "../../src/statistics/titles";
 import { buildMatch, buildPlayer, buildRecords } from "../support";
 import { buildFourRoundChampionship, buildRoundMatch, buildSeason, getTable } from "./fixtures";
 
@@ -76,21 +71,21 @@ describe("getSeasons", () => {
   });
 });
 
-describe("getPlayerTitles", () => {
+describe("getTitles", () => {
   const matches = [buildRoundMatch(1, { A: 1, B: 1, C: 2 })];
   const championships = [buildSeason(matches)];
 
   it("gives the title to everyone ranked first", () => {
     const replay = replayLeague(buildRecords({ matches, championships }));
 
-    expect(["A", "B", "C"].map((id) => getPlayerTitles(replay, id).length)).toEqual([1, 1, 0]);
+    expect(["A", "B", "C"].map((id) => getTitles(replay, id).length)).toEqual([1, 1, 0]);
   });
 
   it("moves a guest's title to the member who claims the guest", () => {
     const players = [buildPlayer("A", { mergedIntoId: "Member" }), buildPlayer("Member")];
     const replay = replayLeague(buildRecords({ players, matches, championships }));
 
-    expect(getPlayerTitles(replay, "Member")).toEqual(championships);
+    expect(getTitles(replay, "Member")).toEqual(championships);
   });
 });
 
