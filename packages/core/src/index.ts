@@ -17,3 +17,4 @@ export * from "./statistics/gameSummary";
 export * from "./statistics/profile";
 export { getDuelCount, getRivalry } from "./statistics/rivalry";
 export type { Duel, HeadToHead, OpponentRecord, Rivalry } from "./statistics/rivalry";
+export * from "./tools";

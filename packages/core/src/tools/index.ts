@@ -1,0 +1,4 @@
+export * from "./dice";
+export { shuffleItems } from "./random";
+export * from "./shake";
+export * from "./timer";
