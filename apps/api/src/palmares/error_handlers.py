@@ -6,7 +6,7 @@ from collections.abc import Mapping
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import InterfaceError, OperationalError
+from sqlalchemy.exc import DataError, InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
@@ -44,6 +44,13 @@ def add_error_handlers(app: FastAPI) -> None:
         location = ".".join(str(part) for part in first_error["loc"])
         code = ErrorCode.INVALID_EMAIL if location == "body.email" else ErrorCode.INVALID_REQUEST
         body = ErrorResponse(code=code, message=f"{location}: {first_error['msg']}")
+        return create_error_response(422, body)
+
+    @app.exception_handler(DataError)
+    async def handle_data_error(request: Request, error: DataError) -> JSONResponse:
+        body = ErrorResponse(
+            code=ErrorCode.INVALID_REQUEST, message="a value cannot be stored, such as a NUL byte"
+        )
         return create_error_response(422, body)
 
     @app.exception_handler(OperationalError)

@@ -93,10 +93,6 @@ class TooLargeError(ApiError):
     status_code = 413
 
 
-class UpdateRequiredError(ApiError):
-    status_code = 426
-
-
 class RateLimitedError(ApiError):
     status_code = 429
 

@@ -1,5 +1,4 @@
 from fastapi import APIRouter
-from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from palmares.auth.codes import consume_code, generate_code, store_code
@@ -7,10 +6,9 @@ from palmares.auth.dependencies import CurrentUser
 from palmares.auth.models import SessionModel, UserModel
 from palmares.auth.rate_limits import RequestRateLimiter
 from palmares.auth.schemas import CodeRequest, User, VerifyRequest, VerifyResponse
-from palmares.auth.sessions import create_session_token
+from palmares.auth.sessions import create_session_token, revoke_sessions
 from palmares.database import DatabaseSession
 from palmares.errors import ApiError, ErrorCode
-from palmares.events.publisher import notify_session_revoked
 from palmares.services import AppServices, AppSettings
 
 router = APIRouter(prefix="/auth")
@@ -54,10 +52,9 @@ async def verify_code(
     )
     user = users.one()
     token = await create_session_token(session, settings, user.id)
-    return VerifyResponse(token=token, user=User.model_validate(user, from_attributes=True))
+    return VerifyResponse(token=token, user=User.model_validate(user))
 
 
 @router.post("/sign-out", status_code=204)
 async def sign_out(user: CurrentUser, session: DatabaseSession) -> None:
-    await session.execute(delete(SessionModel).where(SessionModel.id == user.session_id))
-    await notify_session_revoked(session, user.session_id)
+    await revoke_sessions(session, SessionModel.id == user.session_id)

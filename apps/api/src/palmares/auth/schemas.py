@@ -1,7 +1,7 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, EmailStr, StringConstraints
+from pydantic import AfterValidator, ConfigDict, EmailStr, StringConstraints
 
 from palmares.leagues.schemas import PlayerName
 from palmares.schemas import Instant, Schema
@@ -10,6 +10,8 @@ Locale = Literal["en", "es"]
 
 
 class User(Schema):
+    model_config = ConfigDict(from_attributes=True)
+
     id: UUID
     auth_id: str
     display_name: str | None

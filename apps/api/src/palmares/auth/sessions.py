@@ -5,12 +5,13 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, func, insert, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, func, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from palmares.auth.models import SessionModel, UserModel
 from palmares.database import Database
 from palmares.errors import ErrorCode, UnauthorizedError
+from palmares.events.publisher import notify_sessions_revoked
 from palmares.settings import Settings
 
 TOKEN_ALGORITHM = "HS256"
@@ -38,6 +39,10 @@ class AuthenticatedUser:
     avatar_url: str | None
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
 async def create_session_token(session: AsyncSession, settings: Settings, user_id: UUID) -> str:
     session_id = uuid4()
     await session.execute(
@@ -45,14 +50,13 @@ async def create_session_token(session: AsyncSession, settings: Settings, user_i
             id=session_id, user_id=user_id, expires_at=func.now() + SESSION_LIFETIME
         )
     )
-    key = settings.secret_key.get_secret_value()
-    return jwt.encode({"sid": str(session_id)}, key, TOKEN_ALGORITHM)
+    return jwt.encode({"sid": str(session_id)}, load_signing_key(settings), TOKEN_ALGORITHM)
 
 
 async def authenticate_token(
     database: Database, settings: Settings, token: str
 ) -> AuthenticatedUser:
-    key = settings.secret_key.get_secret_value()
+    key = load_signing_key(settings)
     try:
         claims = jwt.decode(token, key, [TOKEN_ALGORITHM], options={"require": ["sid"]})
     except jwt.InvalidTokenError as error:
@@ -71,3 +75,8 @@ async def authenticate_token(
                 .values(expires_at=func.now() + SESSION_LIFETIME)
             )
     return AuthenticatedUser(user_id, session_id, display_name, avatar_url)
+
+
+async def revoke_sessions(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    await notify_sessions_revoked(session, condition)
+    await session.execute(delete(SessionModel).where(condition))

@@ -7,24 +7,19 @@ from palmares.schemas import Schema
 
 
 class LeagueChanged(Schema):
-    type: Literal["leagueChanged"] = "leagueChanged"
-    league_id: UUID
-
-
-class MembershipEnded(Schema):
-    """Reaches a user whom `LeagueChanged` no longer does."""
-
-    type: Literal["membershipEnded"] = "membershipEnded"
-    league_id: UUID
+    type: Literal["leagueChanged"]
     user_id: UUID
+    league_id: UUID
 
 
 class SessionRevoked(Schema):
-    type: Literal["sessionRevoked"] = "sessionRevoked"
+    type: Literal["sessionRevoked"]
+    user_id: UUID
     session_id: UUID
 
 
-Event = LeagueChanged | MembershipEnded | SessionRevoked
+# The payload of a PostgreSQL notification. `user_id` is its recipient.
+Event = LeagueChanged | SessionRevoked
 event_adapter = TypeAdapter[Event](Annotated[Event, Field(discriminator="type")])
 
 

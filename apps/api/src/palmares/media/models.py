@@ -1,10 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index
+from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
-from palmares.models import SyncedModel
+from palmares.models import Base, SyncedModel
 
 
 class PhotoModel(SyncedModel):
@@ -22,3 +22,12 @@ class PhotoModel(SyncedModel):
     height: Mapped[int]
     created_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]
+
+
+class MediaFileModel(Base):
+    """A file that may exist in the media directory. The row outlives the file."""
+
+    __tablename__ = "media_files"
+
+    storage_key: Mapped[str] = mapped_column(primary_key=True)
+    created_at: Mapped[datetime] = mapped_column(server_default=func.now())
