@@ -1,9 +1,12 @@
 """Tests share one temporary database and commit for real, so each makes its own accounts."""
 
+from contextlib import asynccontextmanager
+
 import httpx
 import pytest
 
 from dev.databases import create_temporary_database, migrate_database
+from dev.fake_catalogue import FakeGameCatalogue
 from palmares.app import create_app
 from palmares.services import Services
 from palmares.settings import Settings
@@ -44,7 +47,7 @@ def mailer():
 
 @pytest.fixture(scope="session")
 def services(mailer):
-    return Services(mailer=mailer)
+    return Services(mailer=mailer, catalogue=FakeGameCatalogue())
 
 
 @pytest.fixture(scope="session")
@@ -82,3 +85,29 @@ def sign_in(client, mailer):
         return account
 
     return sign_in
+
+
+@pytest.fixture(scope="session")
+def create_client(settings, services):
+    """A client of a second application, with other settings, on the same database."""
+
+    @asynccontextmanager
+    async def create_client(address="127.0.0.1", **overrides):
+        app = create_app(settings.model_copy(update=overrides), services)
+        transport = httpx.ASGITransport(app, client=(address, 0))
+        async with (
+            app.router.lifespan_context(app),
+            httpx.AsyncClient(transport=transport, base_url="http://palmares.test") as client,
+        ):
+            yield client
+
+    return create_client
+
+
+@pytest.fixture(scope="session")
+def execute(database):
+    async def execute(statement):
+        async with database.engine.begin() as connection:
+            return await connection.execute(statement)
+
+    return execute
