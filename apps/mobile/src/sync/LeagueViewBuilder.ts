@@ -1,0 +1,163 @@
+import { isActiveMember, type LeagueReplay, replayLeague, updateReplay } from "@palmares/core";
+
+import type { LeagueStorage } from "@/storage/LeagueStorage";
+import type { DeviceRecord } from "@/storage/records";
+
+import { findBlockedChanges } from "./blockedChanges";
+import { getChangeTarget } from "./changes";
+import { Overlay } from "./overlay";
+import type {
+  DeviceMatch,
+  DevicePhoto,
+  DeviceRecords,
+  LeagueView,
+  UnsyncedChange,
+} from "./viewTypes";
+
+export interface ViewContext {
+  userId: string;
+  isLocal: boolean;
+  getPhotoFields(photo: DeviceRecord<"photos">): Pick<DevicePhoto, "localUri" | "uploadState">;
+}
+
+function reuseArray<Item>(next: readonly Item[], previous?: readonly Item[]): readonly Item[] {
+  if (next === previous || next.length !== previous?.length) return next;
+  return next.every((item, index) => item === previous[index]) ? previous : next;
+}
+
+function reuseObject<Value extends object>(next: Value, previous: Value | undefined): Value {
+  const keys = Object.keys(next) as (keyof Value)[];
+  return previous && keys.every((key) => next[key] === previous[key]) ? previous : next;
+}
+
+function indexById<Row extends { id: string }>(...lists: (readonly Row[])[]): Map<string, Row> {
+  const rowsById = new Map<string, Row>();
+  for (const rows of lists) for (const row of rows) rowsById.set(row.id, row);
+  return rowsById;
+}
+
+/** Builds one league's successive views. Whatever did not change keeps its identity. */
+export class LeagueViewBuilder {
+  private view: LeagueView | undefined;
+  private fields: Omit<LeagueView, "replay"> | undefined;
+  private replay: LeagueReplay | undefined;
+  private readonly photoByRecord = new WeakMap<object, DevicePhoto>();
+
+  constructor(
+    private readonly league: LeagueStorage,
+    private readonly context: ViewContext,
+  ) {}
+
+  /** Returns undefined for a league that is discarded or has no league record yet. */
+  build(): LeagueView | undefined {
+    const { isDiscarded, readOnlyReason, warnings } = this.league.getState();
+    if (isDiscarded) return undefined;
+    const { overlay, unsyncedChanges, ...outbox } = this.applyOutbox();
+    const records = this.getRecords(overlay);
+    if (!records) return undefined;
+
+    const { userId, isLocal } = this.context;
+    const previous = this.fields;
+    const rejectedMatches = reuseArray(outbox.rejectedMatches, previous?.rejectedMatches);
+    const pendingCount = unsyncedChanges.filter(({ state }) => state === "pending").length;
+    const fields = {
+      records,
+      playersById:
+        records.players === previous?.records.players
+          ? previous.playersById
+          : indexById(records.players),
+      gamesById:
+        records.games === previous?.records.games ? previous.gamesById : indexById(records.games),
+      matchesById:
+        records.matches === previous?.records.matches &&
+        rejectedMatches === previous.rejectedMatches
+          ? previous.matchesById
+          : indexById(records.matches, rejectedMatches),
+      rejectedMatches,
+      currentPlayer: records.players.find(
+        (player) => player.userId === userId && isActiveMember(player),
+      ),
+      isOwner: records.league.ownerId === userId,
+      isLocal,
+      readOnlyReason,
+      unsyncedChanges: reuseArray(unsyncedChanges, previous?.unsyncedChanges),
+      pendingCount,
+      rejectedCount: unsyncedChanges.filter(({ state }) => state === "rejected").length,
+      warnings,
+    };
+    this.fields = reuseObject(fields, previous);
+    if (this.fields !== previous) this.view = this.addReplay(fields);
+    return this.view;
+  }
+
+  private applyOutbox(): {
+    overlay: Overlay;
+    rejectedMatches: DeviceMatch[];
+    unsyncedChanges: UnsyncedChange[];
+  } {
+    const queue = this.league.outbox.getAll();
+    const blocked = findBlockedChanges(queue, (id) => this.league.hasRecord(id));
+    // A read-only league shows every unsynced change, so that an export includes them.
+    const isReadOnly = this.league.getState().readOnlyReason !== null;
+    const overlay = new Overlay(this.league, this.context.userId);
+    const rejectedMatchById = new Map<string, DeviceMatch>();
+    const unsyncedChanges = queue.map((item): UnsyncedChange => {
+      const { change, rejectionCode = null } = item;
+      if (!blocked.all.has(item)) {
+        overlay.apply(change, this.context.isLocal ? "local" : "pending");
+        if (change.type === "match.save") rejectedMatchById.delete(change.record.id);
+        return { change, state: "pending", rejectionCode };
+      }
+      if (change.type === "match.save" && !isReadOnly) {
+        rejectedMatchById.set(change.record.id, overlay.preview(change, "rejected") as DeviceMatch);
+      } else if (isReadOnly || !overlay.get(getChangeTarget(change))) {
+        overlay.apply(change, "rejected");
+      }
+      return { change, state: rejectionCode ? "rejected" : "blocked", rejectionCode };
+    });
+    return { overlay, rejectedMatches: [...rejectedMatchById.values()], unsyncedChanges };
+  }
+
+  private getRecords(overlay: Overlay): DeviceRecords | undefined {
+    const [league] = overlay.getAll("leagues");
+    if (!league) return undefined;
+    const previous = this.fields?.records;
+    const photos = overlay.getAll("photos").map((record) => this.getPhoto(record));
+    const records = {
+      league,
+      players: reuseArray(overlay.getAll("players"), previous?.players),
+      games: reuseArray(overlay.getAll("games"), previous?.games),
+      matches: reuseArray(overlay.getAll("matches"), previous?.matches),
+      photos: reuseArray(photos, previous?.photos),
+      championships: reuseArray(overlay.getAll("championships"), previous?.championships),
+    };
+    return reuseObject(records, previous);
+  }
+
+  private getPhoto(record: DeviceRecord<"photos">): DevicePhoto {
+    const photo = reuseObject(
+      { ...record, ...this.context.getPhotoFields(record) },
+      this.photoByRecord.get(record),
+    );
+    this.photoByRecord.set(record, photo);
+    return photo;
+  }
+
+  /** The replay is lazy: the league list and a sync in the background never need it. */
+  private addReplay(fields: Omit<LeagueView, "replay">): LeagueView {
+    let replay: LeagueReplay | undefined;
+    const getReplay = (): LeagueReplay => {
+      replay ??= this.replay
+        ? updateReplay(this.replay, fields.records)
+        : replayLeague(fields.records);
+      this.replay = replay;
+      return replay;
+    };
+    return {
+      ...fields,
+      get replay() {
+        return getReplay();
+      },
+    };
+  }
+}

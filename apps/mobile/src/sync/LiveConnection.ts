@@ -1,0 +1,64 @@
+import type { Credentials } from "@/api/client";
+import type { Services } from "@/services/types";
+
+import { Backoff } from "./Backoff";
+
+const UNAUTHORIZED_CLOSE_CODE = 4401;
+
+export interface LiveConnectionListener {
+  /** Also called on connecting, since events were missed while there was no connection. */
+  onLeagueChanged(): void;
+  onLiveChange(isLive: boolean): void;
+}
+
+/** Keeps the `/events` WebSocket open between `connect` and `disconnect`. */
+export class LiveConnection {
+  private socket: WebSocket | null = null;
+  private readonly backoff: Backoff;
+
+  constructor(
+    private readonly services: Pick<Services, "config" | "openSocket" | "getRandomUint32">,
+    private readonly credentials: Credentials,
+    private readonly listener: LiveConnectionListener,
+  ) {
+    this.backoff = new Backoff(() => services.getRandomUint32());
+  }
+
+  connect(): void {
+    if (this.socket) return;
+    this.backoff.cancel();
+    const url = `${this.services.config.apiUrl.replace(/^http/, "ws")}/events`;
+    const socket = this.services.openSocket(url);
+    this.socket = socket;
+    socket.onopen = () => {
+      this.credentials
+        .getToken()
+        .then((token) => socket.send(JSON.stringify({ token })))
+        .catch(() => socket.close());
+    };
+    socket.onmessage = (event) => {
+      const message = JSON.parse(String(event.data)) as { type: string };
+      if (message.type === "ready") {
+        this.backoff.reset();
+        this.listener.onLiveChange(true);
+      }
+      this.listener.onLeagueChanged();
+    };
+    socket.onclose = (event) => {
+      this.socket = null;
+      this.listener.onLiveChange(false);
+      if (event.code === UNAUTHORIZED_CLOSE_CODE) this.credentials.onUnauthorized();
+      else this.backoff.schedule(() => this.connect());
+    };
+  }
+
+  disconnect(): void {
+    this.backoff.reset();
+    const { socket } = this;
+    if (!socket) return;
+    this.socket = null;
+    socket.onopen = socket.onmessage = socket.onclose = null;
+    socket.close();
+    this.listener.onLiveChange(false);
+  }
+}

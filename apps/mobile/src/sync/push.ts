@@ -1,0 +1,103 @@
+import type { Change, ChangeResult, PushResponse } from "@palmares/api-schema";
+
+import { type ApiClient, unwrapResponse } from "@/api/client";
+import { ApiError } from "@/api/ApiError";
+import type { LeagueStorage } from "@/storage/LeagueStorage";
+import type { QueuedChange } from "@/storage/Outbox";
+
+import { findBlockedChanges } from "./blockedChanges";
+import { confirmRecords, createRecordSet } from "./confirmRecords";
+import { getReplacementKey } from "./queueChanges";
+
+const MAX_CHANGE_COUNT = 200;
+/** The server's limit is 2 MB. This leaves room for the envelope. */
+const MAX_BATCH_BYTES = 1_900_000;
+/** A UTF-16 code unit takes at most three bytes in UTF-8. */
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+/** The next changes to push, in order. Empty when the league has nothing that can be pushed. */
+export function selectBatch(league: LeagueStorage): Change[] {
+  const { readOnlyReason, isDiscarded } = league.getState();
+  if (readOnlyReason || isDiscarded) return [];
+  const queue = league.outbox.getAll();
+  const blocked = findBlockedChanges(queue, (id) => league.hasRecord(id));
+  const batch: Change[] = [];
+  let byteCount = 0;
+  for (const item of queue) {
+    if (blocked.all.has(item)) continue;
+    byteCount += JSON.stringify(item.change).length * MAX_BYTES_PER_CODE_UNIT;
+    if (batch.length > 0 && byteCount > MAX_BATCH_BYTES) break;
+    if (batch.push(item.change) === MAX_CHANGE_COUNT) break;
+  }
+  return batch;
+}
+
+/**
+ * Pushes a prefix of `changes`. When the server refuses the request as a whole, the batch is halved
+ * until the change at fault is alone, and that change is reported as rejected.
+ */
+export async function sendBatch(api: ApiClient, changes: Change[]): Promise<PushResponse> {
+  try {
+    return await unwrapResponse(api.POST("/sync/push", { body: { changes } }));
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    const { code } = error;
+    if (code !== "invalid_request" && code !== "body_too_large") throw error;
+    if (changes.length > 1) return sendBatch(api, changes.slice(0, changes.length >> 1));
+    return {
+      results: changes.map(({ changeId }) => ({
+        changeId,
+        status: "rejected",
+        code,
+        warningCode: null,
+      })),
+      records: createRecordSet(),
+    };
+  }
+}
+
+function storeWarnings(league: LeagueStorage, resultById: Map<string, ChangeResult>): void {
+  const added = league.outbox.getAll().flatMap(({ change }) => {
+    const code = resultById.get(change.changeId)?.warningCode;
+    return code && change.type === "match.save" ? { matchId: change.record.id, code } : [];
+  });
+  if (added.length === 0) return;
+  const kept = league
+    .getState()
+    .warnings.filter((warning) => !added.some(({ matchId }) => matchId === warning.matchId));
+  league.updateState({ warnings: [...kept, ...added] });
+}
+
+/** Stores the confirmed records first, so that a crash before the outbox changes loses nothing. */
+export function applyPushResponse(league: LeagueStorage, response: PushResponse): void {
+  const resultById = new Map(response.results.map((result) => [result.changeId, result]));
+  const queue = league.outbox.getAll();
+  const marked = queue.map((item): QueuedChange => {
+    const result = resultById.get(item.change.changeId);
+    if (result?.status !== "rejected") return item;
+    return { change: item.change, rejectionCode: result.code ?? "invalid_record" };
+  });
+  const blocked = findBlockedChanges(marked, (id) => league.hasRecord(id));
+
+  const replacements = new Map<QueuedChange, QueuedChange | null>();
+  const blockedByKey = new Map<string, QueuedChange[]>();
+  queue.forEach((item, index) => {
+    const markedItem = marked[index] ?? item;
+    if (blocked.all.has(markedItem)) {
+      // A dependant carries no rejection of its own, so it is pushed again once it is unblocked.
+      if (!blocked.dependants.has(markedItem)) replacements.set(item, markedItem);
+      const key = getReplacementKey(item.change);
+      blockedByKey.set(key, [...(blockedByKey.get(key) ?? []), item]);
+    } else if (resultById.has(item.change.changeId)) {
+      const superseded = blockedByKey.get(getReplacementKey(item.change)) ?? [];
+      for (const settled of [...superseded, item]) replacements.set(settled, null);
+    }
+  });
+
+  confirmRecords(league, response.records);
+  storeWarnings(league, resultById);
+  league.outbox.update((item) => {
+    const replacement = replacements.get(item);
+    return replacement === undefined ? item : replacement;
+  });
+}
