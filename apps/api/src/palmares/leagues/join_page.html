@@ -53,6 +53,7 @@
       }
       h1 {
         font: 1.875rem/1.2 var(--serif);
+        text-wrap: balance;
       }
       svg {
         justify-self: center;
