@@ -2,6 +2,7 @@ export * from "./records";
 export * from "./championships";
 export * from "./ids";
 export * from "./limits";
+export * from "./match-entry";
 export * from "./matches";
 export * from "./names";
 export * from "./parseScore";
