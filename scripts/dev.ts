@@ -46,7 +46,15 @@ async function main(): Promise<void> {
   process.on("SIGINT", () => stopAll(0));
   process.on("SIGTERM", () => stopAll(0));
 
-  const serveCommand = ["python", "-m", "dev.serve", "--host", "0.0.0.0", "--port", String(DEV_API_PORT)];
+  const serveCommand = [
+    "python",
+    "-m",
+    "dev.serve",
+    "--host",
+    "0.0.0.0",
+    "--port",
+    String(DEV_API_PORT),
+  ];
   startService("poetry", ["-C", "apps/api", "run", ...serveCommand], "ignore");
   await waitForApi();
   if (isStopping()) return;

@@ -10,6 +10,7 @@ import { enableForegroundNotifications } from "@/services/device/notifications";
 import type { Services } from "@/services/types";
 
 import { createBrowserServices } from "./browser/createBrowserServices";
+import { restoreSession } from "./browser/restoreSession";
 import { DEV_API_PORT } from "./ports";
 
 function createDevServices(
@@ -23,6 +24,7 @@ async function startInBrowser(): Promise<void> {
   const settings = globalThis.palmaresSettings ?? {};
   const deviceServices = createDevServices(location.hostname, settings.apiUrl);
   const services = await createBrowserServices(deviceServices, settings);
+  if (settings.session) await restoreSession(services, settings.session);
   registerApp(services);
 }
 

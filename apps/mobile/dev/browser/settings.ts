@@ -1,4 +1,4 @@
-import type { User } from "@palmares/api-schema";
+import type { VerifyResponse } from "@palmares/api-schema";
 
 /** What Playwright may set on `globalThis.palmaresSettings` before the bundle runs. */
 export interface BrowserSettings {
@@ -6,8 +6,7 @@ export interface BrowserSettings {
   /** The system text size that the app is told, where 1 is the default. */
   fontScale?: number;
   deniedPermissions?: ("camera" | "library" | "notifications")[];
-  /** Stored on the first load only, so that a sign-out survives a reload. */
-  session?: { token: string; user: User };
+  session?: VerifyResponse;
 }
 
 declare global {
