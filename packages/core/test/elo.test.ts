@@ -1,18 +1,18 @@
 import { describe, expect, test } from "vitest";
-import { calculateExpectedScore, calculateRatingAfter } from "../src/ratings/elo";
+import { calculateExpectedScore, assignRatingsAfter } from "../src/ratings/elo";
 
 function calculateDeltas(positions: number[], ratings: number[] = [], teamIndexes: number[] = []) {
   const participants = positions.map((position, index) => ({
     position,
-    ratingBefore: ratings[index] ?? 1000,
     teamIndex: teamIndexes[index] ?? null,
+    ratingBefore: ratings[index] ?? 1000,
+    ratingAfter: NaN,
   }));
-  return participants.map(
-    (participant) => calculateRatingAfter(participant, participants) - participant.ratingBefore,
-  );
+  assignRatingsAfter(participants);
+  return participants.map(({ ratingBefore, ratingAfter }) => ratingAfter - ratingBefore);
 }
 
-describe("calculateRatingAfter", () => {
+describe("assignRatingsAfter", () => {
   test.each([
     { positions: [1, 2], expected: [16, -16] },
     { positions: [1, 1], expected: [0, 0] },

@@ -2,10 +2,11 @@ export const INITIAL_RATING = 1000;
 const MIN_RATING = 100;
 const BASE_K_FACTOR = 32;
 
-export interface RatedParticipant {
+interface RatedParticipant {
   position: number;
   teamIndex: number | null;
   ratingBefore: number;
+  ratingAfter: number;
 }
 
 /** The probability that a player at `rating` finishes ahead of one at `opponentRating`. */
@@ -17,18 +18,26 @@ export function areOpponents(first: RatedParticipant, second: RatedParticipant):
   return first.teamIndex === null || first.teamIndex !== second.teamIndex;
 }
 
-/** Scores a duel against each opponent among `participants`, which includes `participant`. */
-export function calculateRatingAfter(
-  participant: RatedParticipant,
-  participants: readonly RatedParticipant[],
-): number {
-  const { position, ratingBefore } = participant;
-  let scoreSurplus = 0;
-  for (const other of participants) {
-    if (other === participant || !areOpponents(participant, other)) continue;
-    const actualScore = position === other.position ? 0.5 : position < other.position ? 1 : 0;
-    scoreSurplus += actualScore - calculateExpectedScore(ratingBefore, other.ratingBefore);
+/**
+ * Scores a duel between each pair of opponents and writes each participant's `ratingAfter`.
+ * This is the replay's inner loop: index loops and writing in place keep it fast in an interpreter.
+ */
+export function assignRatingsAfter(participants: readonly RatedParticipant[]): void {
+  const participantCount = participants.length;
+  const kFactor = BASE_K_FACTOR / (participantCount - 1);
+  const scoreSurpluses = new Array<number>(participantCount).fill(0);
+  for (let firstIndex = 0; firstIndex < participantCount; firstIndex += 1) {
+    const first = participants[firstIndex]!;
+    const { position, ratingBefore } = first;
+    let totalSurplus = scoreSurpluses[firstIndex]!;
+    for (let secondIndex = firstIndex + 1; secondIndex < participantCount; secondIndex += 1) {
+      const second = participants[secondIndex]!;
+      if (!areOpponents(first, second)) continue;
+      const actualScore = position === second.position ? 0.5 : position < second.position ? 1 : 0;
+      const surplus = actualScore - calculateExpectedScore(ratingBefore, second.ratingBefore);
+      totalSurplus += surplus;
+      scoreSurpluses[secondIndex]! -= surplus;
+    }
+    first.ratingAfter = Math.max(MIN_RATING, ratingBefore + Math.round(kFactor * totalSurplus));
   }
-  const kFactor = BASE_K_FACTOR / (participants.length - 1);
-  return Math.max(MIN_RATING, ratingBefore + Math.round(kFactor * scoreSurplus));
 }

@@ -1,6 +1,6 @@
 import type { Match } from "@palmares/api-schema";
-import type { MergedIds } from "../players";
-import { calculateRatingAfter, INITIAL_RATING } from "./elo";
+import { resolvePlayerId, type MergedIds } from "../players";
+import { assignRatingsAfter, INITIAL_RATING } from "./elo";
 import type { MatchOutcome, PlayerResult, RatingHistory } from "./types";
 
 export const EMPTY_HISTORY: RatingHistory = {
@@ -10,6 +10,7 @@ export const EMPTY_HISTORY: RatingHistory = {
 };
 
 interface PlayerState {
+  id: string;
   rating: number;
   addedResults: PlayerResult[];
 }
@@ -36,7 +37,11 @@ export function extendHistory(
 ): RatingHistory {
   const state: FoldState = { players: new Map(), topRating: history.topRating, mergedIds };
   for (const playerId of history.resultsByPlayerId.keys()) {
-    state.players.set(playerId, { rating: getRating(history, playerId), addedResults: [] });
+    state.players.set(playerId, {
+      id: playerId,
+      rating: getRating(history, playerId),
+      addedResults: [],
+    });
   }
 
   const outcomes = matches.map((match) =>
@@ -59,19 +64,19 @@ export function extendHistory(
 }
 
 function applyMatch(state: FoldState, match: Match, reusable?: MatchOutcome): MatchOutcome {
-  const calculated = calculateOutcome(state, match);
+  const participants = match.results.map(
+    ({ playerId }) => state.players.get(playerId) ?? resolvePlayerState(state, playerId),
+  );
+  const calculated = calculateOutcome(state, match, participants);
   const outcome = reusable && areOutcomesEqual(reusable, calculated) ? reusable : calculated;
 
   let hasTopRatingFallen = false;
-  for (const result of outcome.results) {
-    const { playerId, ratingAfter } = result;
-    const player = state.players.get(playerId);
-    if (player) {
-      player.rating = ratingAfter;
-      player.addedResults.push(result);
-    } else {
-      state.players.set(playerId, { rating: ratingAfter, addedResults: [result] });
-    }
+  for (let index = 0; index < participants.length; index += 1) {
+    const participant = participants[index]!;
+    const result = outcome.results[index]!;
+    const { ratingAfter } = result;
+    participant.rating = ratingAfter;
+    participant.addedResults.push(result);
     if (ratingAfter > state.topRating) state.topRating = ratingAfter;
     if (result.wasTopRated && ratingAfter < result.ratingBefore) hasTopRatingFallen = true;
   }
@@ -80,35 +85,38 @@ function applyMatch(state: FoldState, match: Match, reusable?: MatchOutcome): Ma
   return outcome;
 }
 
-function calculateOutcome(state: FoldState, match: Match): MatchOutcome {
-  const { players, mergedIds, topRating } = state;
-  const isRated = match.isRated && !hasDuplicatePlayer(match, mergedIds);
-  const results = match.results.map((result): PlayerResult => {
-    const playerId = mergedIds.get(result.playerId) ?? result.playerId;
-    const rating = players.get(playerId)?.rating ?? INITIAL_RATING;
+/** For a `playerId` that `players` lacks: a merged id, or a player's first match. */
+function resolvePlayerState({ players, mergedIds }: FoldState, playerId: string): PlayerState {
+  const id = resolvePlayerId(mergedIds, playerId);
+  const player = players.get(id) ?? { id, rating: INITIAL_RATING, addedResults: [] };
+  players.set(id, player);
+  return player;
+}
+
+function calculateOutcome(
+  { mergedIds, topRating }: FoldState,
+  match: Match,
+  participants: readonly PlayerState[],
+): MatchOutcome {
+  // A match logged offline can name two records that were merged meanwhile. The server rejects it.
+  const hasDuplicatePlayer = mergedIds.size > 0 && new Set(participants).size < participants.length;
+  const isRated = match.isRated && !hasDuplicatePlayer;
+  const results = match.results.map(({ position, score, teamIndex }, index): PlayerResult => {
+    const { id, rating } = participants[index]!;
     return {
       match,
-      playerId,
-      position: result.position,
-      score: result.score,
-      teamIndex: result.teamIndex,
+      playerId: id,
+      position,
+      score,
+      teamIndex,
       isRated,
       ratingBefore: rating,
       ratingAfter: rating,
       wasTopRated: rating === topRating,
     };
   });
-  if (isRated) {
-    for (const result of results) result.ratingAfter = calculateRatingAfter(result, results);
-  }
+  if (isRated) assignRatingsAfter(results);
   return { match, isRated, results };
-}
-
-// A match logged offline can name two records that were merged meanwhile. The server rejects it.
-function hasDuplicatePlayer({ results }: Match, mergedIds: MergedIds): boolean {
-  if (mergedIds.size === 0) return false;
-  const playerIds = results.map(({ playerId }) => mergedIds.get(playerId) ?? playerId);
-  return new Set(playerIds).size < playerIds.length;
 }
 
 function findTopRating(players: ReadonlyMap<string, PlayerState>): number {

@@ -117,7 +117,7 @@ function hasBeatenTopRated(replay: LeagueReplay, result: PlayerResult): boolean 
 
 function getTitleProgress(replay: LeagueReplay, playerId: string): BadgeProgress {
   const code = "first_title";
-  const earnedAt = getTitles(replay, playerId)[0]?.finishedAt;
+  const earnedAt = getTitles(replay, playerId).at(-1)?.finishedAt;
   const badge = earnedAt ? createBadge(playerId, code, earnedAt, null) : null;
   return { code, badge, currentCount: badge ? 1 : 0, targetCount: 1 };
 }
