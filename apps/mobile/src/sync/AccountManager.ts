@@ -13,7 +13,7 @@ import {
 
 import { findLocalLeague, isMoveInterrupted, LOCAL_USER_ID, moveLocalLeague } from "./localLeague";
 import type { SyncServices } from "./services";
-import { Session } from "./Session";
+import { Session, type SessionOptions } from "./Session";
 
 /** `expired`: the server refused the token. The account's data stays usable on the device. */
 export type Account =
@@ -100,8 +100,9 @@ export class AccountManager {
 
   private switchAccount(account: Account): void {
     writeJson(this.storage, ACCOUNT_KEY, account);
-    this.getSession().engine.close();
-    this.state.setState(this.openAccount(account));
+    const previous = this.getSession();
+    previous.engine.close();
+    this.state.setState(this.openAccount(account, previous));
   }
 
   private expireSession(session: Session): void {
@@ -110,7 +111,7 @@ export class AccountManager {
     this.switchAccount({ status: "expired", user: account.user });
   }
 
-  private openAccount(account: Account): AccountState {
+  private openAccount(account: Account, previous?: Session): AccountState {
     const isLocal = account.status === "local";
     const isSignedIn = account.status === "signedIn";
     const anonymousScope = isLocal ? LOCAL_SCOPE : SIGNED_OUT_SCOPE;
@@ -122,13 +123,14 @@ export class AccountManager {
       if (token === null) this.expireSession(session);
       return token;
     };
-    const session: Session = new Session(this.services, {
+    const options: SessionOptions = {
       scope: account.user ? getAccountScope(account.user.authId) : anonymousScope,
       userId: account.user?.id ?? LOCAL_USER_ID,
       isLocal,
       isSyncEnabled: isSignedIn,
       credentials: { getToken, onUnauthorized: () => this.expireSession(session) },
-    });
+    };
+    const session: Session = new Session(this.services, options, previous);
     if (isMoveInterrupted(this.services, session)) moveLocalLeague(this.services, session);
     const localLeagueName = isLocal ? null : (findLocalLeague(this.services)?.name ?? null);
     return { account, session, localLeagueName };

@@ -5,6 +5,7 @@ import { ApiContext } from "@/api/context";
 import { useServices } from "@/services/context";
 
 import { AccountManager } from "./AccountManager";
+import { subscribeToNews } from "./newsNotifications";
 import type { Session } from "./Session";
 
 const AccountContext = createContext<AccountManager | null>(null);
@@ -12,16 +13,20 @@ const AccountContext = createContext<AccountManager | null>(null);
 export function AccountProvider({ children }: { children: ReactNode }): ReactElement {
   const services = useServices();
   const [manager] = useState(() => new AccountManager(services));
-  const { api, engine } = useStore(manager.state, (state) => state.session);
+  const session = useStore(manager.state, (state) => state.session);
 
   useEffect(() => {
-    engine.start();
-    return () => engine.stop();
-  }, [engine]);
+    const unsubscribe = subscribeToNews(services, session);
+    session.engine.start();
+    return () => {
+      session.engine.stop();
+      unsubscribe();
+    };
+  }, [services, session]);
 
   return (
     <AccountContext value={manager}>
-      <ApiContext value={api}>{children}</ApiContext>
+      <ApiContext value={session.api}>{children}</ApiContext>
     </AccountContext>
   );
 }

@@ -40,14 +40,18 @@ export class Session {
   constructor(
     private readonly services: SyncServices,
     readonly options: SessionOptions,
+    previous?: Session,
   ) {
     const { scope, userId, isLocal, isSyncEnabled: isEnabled, credentials } = options;
+    // A save may outlive an expiry or a sign-in, and two stores must never write to one scope.
+    const isSameAccount = previous?.options.scope === scope && previous.options.userId === userId;
+    const reused = isSameAccount ? previous : undefined;
     const storage = openScope(services, scope);
-    const files = new AccountFiles(storage, services.files);
+    const files = reused?.files ?? new AccountFiles(storage, services.files);
     const context = { storage, files, services, userId };
     this.storage = storage;
     this.files = files;
-    this.store = new RecordStore({ ...context, isLocal });
+    this.store = reused?.store ?? new RecordStore({ ...context, isLocal });
     this.api = createApiClient(services, credentials);
     const { store, api } = this;
     this.engine = new SyncEngine({ ...context, store, api, credentials, isEnabled });

@@ -47,6 +47,7 @@ export class SyncEngine extends EventEmitter<{ status: [SyncStatus]; news: [News
   private readonly backoff: Backoff;
   private readonly uploads: UploadQueue;
   private readonly connection: LiveConnection;
+  private readonly unsubscribeFromViews: Unsubscribe;
   private subscriptions: Unsubscribe[] = [];
   private isStarted = false;
   private isClosed = false;
@@ -71,7 +72,9 @@ export class SyncEngine extends EventEmitter<{ status: [SyncStatus]; news: [News
       hasPulled: !isEnabled || readCursor(storage) !== undefined,
       ...this.countUnsynced(),
     };
-    store.views.subscribe(() => this.updateStatus(this.countUnsynced()));
+    this.unsubscribeFromViews = store.views.subscribe(() =>
+      this.updateStatus(this.countUnsynced()),
+    );
   }
 
   getStatus(): SyncStatus {
@@ -107,6 +110,7 @@ export class SyncEngine extends EventEmitter<{ status: [SyncStatus]; news: [News
   /** Stops for good. A response that arrives later is not stored. */
   close(): void {
     this.isClosed = true;
+    this.unsubscribeFromViews();
     this.stop();
   }
 

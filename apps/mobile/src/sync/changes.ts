@@ -1,16 +1,9 @@
 import type { Change } from "@palmares/api-schema";
+import type { ChangeInput } from "@palmares/core";
 
 import type { TableName } from "@/storage/records";
 
-type ToInput<Variant> = Variant extends Change
-  ? Omit<Variant, "changeId" | "baseChangeId" | "leagueId" | "updatedAt"> & {
-      /** The record's `lastChangeId` when its editor opened. Defaults to the current one. */
-      baseChangeId?: string | null;
-    }
-  : never;
-
-/** A change as a feature states it. Saving it fills in the remaining fields. */
-export type ChangeInput = ToInput<Change>;
+export type { ChangeInput };
 
 export interface RecordKey {
   table: TableName;

@@ -27,7 +27,7 @@ function getClosingInputs(
     .map((round): ChangeInput => ({ type: "round.close", championshipId, roundId: round.id }));
   if (finishedAt === null || finalStandings === null) return inputs;
   const countedMatches = matches
-    .filter((match) => match.isRated && rounds.some((round) => round.id === match.roundId))
+    .filter((match) => rounds.some((round) => round.id === match.roundId))
     .map(({ id, lastChangeId }) => ({ matchId: id, lastChangeId }));
   return [
     ...inputs,

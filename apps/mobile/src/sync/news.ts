@@ -1,5 +1,3 @@
-import { isActiveMember } from "@palmares/core";
-
 import type { DeviceChampionship, DeviceMatch, LeagueView } from "./viewTypes";
 
 export type News =
@@ -10,11 +8,7 @@ export type News =
 function findMatchNews(before: LeagueView, view: LeagueView, userId: string): News[] {
   if (before.records.matches === view.records.matches) return [];
   const ownPlayerIds = new Set(
-    view.records.players
-      .filter(
-        (player) => player.userId === userId && (isActiveMember(player) || player.mergedIntoId),
-      )
-      .map(({ id }) => id),
+    view.records.players.filter((player) => player.userId === userId).map(({ id }) => id),
   );
   const news: News[] = [];
   const matches: DeviceMatch[] = [];

@@ -1,7 +1,7 @@
 import type { Change, ChangeResult, PushResponse } from "@palmares/api-schema";
 
-import { type ApiClient, unwrapResponse } from "@/api/client";
 import { ApiError } from "@/api/ApiError";
+import { type ApiClient, unwrapResponse } from "@/api/client";
 import type { LeagueStorage } from "@/storage/LeagueStorage";
 import type { QueuedChange } from "@/storage/Outbox";
 

@@ -21,7 +21,7 @@ export function completeChange(
 ): Change {
   return {
     ...input,
-    changeId: services.createId(),
+    changeId: input.changeId ?? services.createId(),
     baseChangeId: input.baseChangeId ?? null,
     leagueId,
     updatedAt: new Date(services.getTime()).toISOString(),

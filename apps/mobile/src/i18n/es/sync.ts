@@ -1,3 +1,155 @@
 import type { Translation } from "../types";
 
-export const sync: Translation<"sync"> = {};
+export const sync: Translation<"sync"> = {
+  title: "Sincronización",
+  status: {
+    synced: "Al día",
+    syncing: "Sincronizando",
+    offline: "Sin conexión",
+    error: "Sin sincronizar",
+    updateRequired: "Actualiza la app",
+    rejected: "Por revisar",
+    expired: "Sesión cerrada",
+    local: "En este móvil",
+  },
+  summary: {
+    synced: "Todo lo de este móvil está en tu cuenta.",
+    live: "Todo lo de este móvil está en tu cuenta, y las partidas de tu grupo aparecen en cuanto se anotan.",
+    syncing: "Enviando tus cambios y recibiendo los de tu grupo.",
+    offline:
+      "Sigue anotando partidas. Se guardan en este móvil y se envían cuando vuelva la conexión.",
+    error:
+      "No se ha podido sincronizar. Tus partidas están a salvo en este móvil y seguiremos intentándolo.",
+    updateRequired:
+      "Actualiza Palmarés para seguir sincronizando. Tus partidas están a salvo en este móvil.",
+    rejected:
+      "Algunos cambios no se han aceptado. Seguirán aquí hasta que los corrijas o los descartes.",
+    expired:
+      "Vuelve a iniciar sesión para seguir sincronizando. Tus partidas están a salvo en este móvil.",
+    local:
+      "Tu liga solo está guardada en este móvil. Inicia sesión para tener una copia e invitar a tu grupo.",
+  },
+  syncNow: "Sincronizar ahora",
+  signIn: "Iniciar sesión",
+  notice: {
+    offline: "Sin conexión.",
+    error: "Aún sin sincronizar.",
+    matches_one: "Hay {{count}} partida guardada en este móvil.",
+    matches_other: "Hay {{count, number}} partidas guardadas en este móvil.",
+    changes: "Tus cambios están guardados en este móvil.",
+    provisional: "Las puntuaciones son provisionales.",
+    rejected_one: "No se ha aceptado {{count}} cambio.",
+    rejected_other: "No se han aceptado {{count, number}} cambios.",
+    review: "Revisar",
+    withoutRound: "Tu partida de {{game}} se ha guardado sin su ronda. {{reason}}",
+    dismiss: "Entendido",
+  },
+  readOnly: {
+    removed:
+      "Ya no estás en esta liga. Sigue aquí para que puedas exportar lo que no se llegó a enviar.",
+    deleted:
+      "Esta liga se ha eliminado. Sigue aquí para que puedas exportar lo que no se llegó a enviar.",
+    unknown: "El servidor ya no tiene esta liga. Aún puedes consultarla y exportarla.",
+    options: "Exportar o quitar",
+    export: "Exportar",
+    remove: "Quitar",
+    removeTitle: "¿Quitar {{name}}?",
+    removeMessage:
+      "Sus partidas y fotos se borrarán de este móvil, también las que no se llegaron a enviar.",
+    title: "Ligas de solo lectura",
+  },
+  rejectedTitle: "No aceptados",
+  waitingTitle: "Pendientes de enviar",
+  moreWaiting: "y {{moreCount, number}} más",
+  blocked: "Depende de otro cambio que no se ha aceptado.",
+  fix: "Corregir",
+  discard: "Descartar",
+  discardTitle: "¿Descartar este cambio?",
+  discardMessage: "«{{change}}» solo está en este móvil. Si lo descartas, no se podrá recuperar.",
+  upload: {
+    queued: "En espera",
+    uploading: "Subiendo",
+    failed: "No se ha podido subir",
+  },
+  matchName: "{{game}}, {{day}}",
+  unknownGame: "Juego desconocido",
+  change: {
+    league: { create: "Liga nueva", save: "Nombre y descripción de la liga" },
+    player: {
+      save: "Invitado: {{name}}",
+      archive: "Archivar a {{name}}",
+      unarchive: "Recuperar a {{name}}",
+    },
+    game: { save: "Juego: {{name}}" },
+    match: {
+      save: "{{name}}",
+      delete: "Eliminar {{name}}",
+      restore: "Restaurar {{name}}",
+      dismissConflict: "Versión elegida de {{name}}",
+    },
+    photo: { add: "Foto de {{name}}", remove: "Quitar una foto de {{name}}" },
+    championship: {
+      save: "Campeonato: {{name}}",
+      start: "Empezar {{name}}",
+      delete: "Eliminar {{name}}",
+      finish: "Terminar {{name}}",
+    },
+    round: { open: "Reabrir una ronda de {{name}}", close: "Cerrar una ronda de {{name}}" },
+  },
+  conflict: {
+    title: "Editada en dos móviles",
+    message: "Esta partida se cambió en dos sitios a la vez. Estás viendo la edición más reciente.",
+    otherVersion: "En la otra versión",
+    loading: "Buscando la otra versión",
+    unavailable: "La otra versión ya no está disponible.",
+    needsConnection: "Conéctate a internet para ver la otra versión.",
+    useOther: "Usar la otra",
+    keep: "Dejar esta",
+  },
+  field: {
+    game: "Juego",
+    results: "Resultado",
+    playedAt: "Fecha",
+    duration: "Duración",
+    round: "Ronda",
+    isRated: "Puntúa",
+    note: "Nota",
+    none: "nada",
+    yes: "sí",
+    no: "no",
+    wonTogether: "{{players}} ganaron en equipo",
+    lostTogether: "{{players}} perdieron en equipo",
+    before: "antes: {{value}}",
+    unchanged: "No hay diferencias.",
+  },
+  audit: {
+    title: "Cambios recientes",
+    subtitle: "Partidas editadas o eliminadas en los últimos 30 días.",
+    loading: "Buscando los cambios",
+    emptyTitle: "Sin cambios",
+    emptyMessage: "Cuando alguien edite o elimine una partida, aparecerá aquí durante 30 días.",
+    errorTitle: "No se han podido cargar los cambios",
+    localTitle: "Para ligas compartidas",
+    localMessage:
+      "Inicia sesión y pasa esta liga a tu cuenta para llevar un registro de lo que se edita y se elimina.",
+    edit: "{{name}} la editó",
+    delete: "{{name}} la eliminó",
+    restore: "{{name}} la restauró",
+    conflict: "{{name}} la editó a la vez que otro móvil",
+    restoreMatch: "Restaurar partida",
+    restoreVersion: "Restaurar versión anterior",
+    confirmTitle: "¿Restaurar {{name}}?",
+    confirmMatch: "La partida vuelve a la liga y las puntuaciones se calculan de nuevo.",
+    confirmVersion:
+      "La partida vuelve a estar como antes de esta edición y las puntuaciones se calculan de nuevo.",
+    confirm: "Restaurar",
+    restored: "Partida restaurada",
+  },
+  news: {
+    match: "Se ha anotado tu partida de {{game}}. Mira cómo queda tu puntuación.",
+    matches: "Se han anotado {{matchCount, number}} partidas que jugaste.",
+    conflict:
+      "Una partida de {{game}} se ha editado en dos móviles. Comprueba qué versión es la buena.",
+    seasonFinished: "{{name}} ha terminado. Mira el podio final.",
+  },
+};
