@@ -1,5 +1,6 @@
 export * from "./records";
 export * from "./championships";
+export type * from "./changeInput";
 export * from "./ids";
 export * from "./limits";
 export * from "./match-entry";

@@ -1,0 +1,137 @@
+import { randomUUID } from "node:crypto";
+import { readFileSync, statSync } from "node:fs";
+import { parseArgs } from "node:util";
+
+import { type ChangeInput, getStandings, type LeagueRecords, replayLeague } from "@palmares/core";
+import {
+  checkImportFileSize,
+  convertCsv,
+  createImportChanges,
+  createRestoreChanges,
+  type CsvTable,
+  type DateOrder,
+  getDateOrderEvidence,
+  getDecimalMarkEvidence,
+  getMappingProblem,
+  type ImportHistory,
+  type ImportIssue,
+  planImport,
+  previewImport,
+  proposeColumnMapping,
+  readImportFile,
+  suggestPlayers,
+} from "@palmares/core/import-export";
+
+import { getDeviceClock } from "../../src/features/import-export/deviceClock";
+import { ScratchLeague } from "./ScratchLeague";
+
+const USAGE = "usage: npm run --silent inspect-import -- [--date-order day-first|month-first] FILE";
+const DATE_ORDERS: Partial<Record<string, DateOrder>> = {
+  "day-first": "dayFirst",
+  "month-first": "monthFirst",
+};
+
+interface Conversion {
+  changes: Iterable<ChangeInput>;
+  skippedMatchCount: number;
+}
+
+const context = { nowMs: Date.now(), createId: () => randomUUID() };
+
+function printIssue(label: string, issue: ImportIssue<string>): void {
+  const day = issue.localTimeMs === null ? null : new Date(issue.localTimeMs).toISOString();
+  const location = [
+    issue.lineNumber && `line ${issue.lineNumber}`,
+    day?.slice(0, 10),
+    issue.gameName,
+  ];
+  const value = issue.value === null ? "" : ` ${JSON.stringify(issue.value)}`;
+  console.error(`${label}: ${issue.reason}${value} (${location.filter(Boolean).join(", ")})`);
+}
+
+function convertTable(table: CsvTable, dateOrder: DateOrder | undefined): ImportHistory {
+  const proposal = proposeColumnMapping(table);
+  // The standings do not depend on the game, so a file with no game column needs no name for it.
+  const mapping = { ...proposal, gameName: "Game", dateOrder: dateOrder ?? proposal.dateOrder };
+  const problem = getMappingProblem(mapping);
+  if (problem === "missing_date_order") {
+    const cell = getDateOrderEvidence(table, mapping.roles).ambiguousCell ?? "a date";
+    throw new Error(`${cell} may be day-first or month-first; pass --date-order`);
+  }
+  if (problem) {
+    const column = problem.replace("missing_", "");
+    throw new Error(`no ${column} column was recognized among ${JSON.stringify(table.headers)}`);
+  }
+  const { ambiguousCell } = getDecimalMarkEvidence(table, mapping.roles);
+  if (ambiguousCell) {
+    console.error(
+      `warning: ${ambiguousCell} is read with the decimal mark "${mapping.decimalMark}"`,
+    );
+  }
+  return convertCsv(table, mapping);
+}
+
+function convertHistory(history: ImportHistory, records: LeagueRecords): Conversion {
+  const preview = previewImport(history, records, getDeviceClock(context.nowMs));
+  for (const issue of preview.skipped) printIssue("skipped", issue);
+  for (const issue of preview.warnings) printIssue("warning", issue);
+  if (preview.newPlays.length === 0) throw new Error("file has no play that can be imported");
+  const plan = planImport(preview, records, {
+    playerMapping: suggestPlayers(preview, records, null),
+    outsiders: new Set(),
+    shouldArchiveVisitors: false,
+  });
+  if (plan.exceededLimit)
+    throw new Error(`file has more ${plan.exceededLimit} than a league holds`);
+  const changes = createImportChanges(plan, records, context);
+  return { changes, skippedMatchCount: preview.skipped.length };
+}
+
+function convertFile(path: string, records: LeagueRecords, dateOrder?: DateOrder): Conversion {
+  checkImportFileSize(statSync(path).size);
+  const file = readImportFile(readFileSync(path));
+  if (file.kind === "bgStats") return convertHistory(file.history, records);
+  if (file.kind === "csv") return convertHistory(convertTable(file.table, dateOrder), records);
+  const { league, players, exporterPlayerId } = file.backup;
+  const owner = players.find(({ id }) => id === exporterPlayerId) ?? players[0];
+  const options = {
+    leagueId: records.league.id,
+    leagueName: league.name,
+    ownerName: owner?.name ?? "Owner",
+    ownerSourceId: owner?.id ?? null,
+  };
+  return { changes: createRestoreChanges(file.backup, options, context), skippedMatchCount: 0 };
+}
+
+function inspectImport(): void {
+  const { values, positionals } = parseArgs({
+    options: { "date-order": { type: "string" } },
+    allowPositionals: true,
+  });
+  const [path] = positionals;
+  const dateOrder = DATE_ORDERS[values["date-order"] ?? ""];
+  if (!path || positionals.length > 1 || (values["date-order"] && !dateOrder))
+    throw new Error(USAGE);
+
+  const league = new ScratchLeague();
+  const { changes, skippedMatchCount } = convertFile(path, league.getRecords(), dateOrder);
+  league.saveChanges(changes);
+  const replay = replayLeague(league.getRecords());
+  const ratedMatchCount = replay.outcomes.filter(({ isRated }) => isRated).length;
+  const standings = getStandings(replay).map(({ player, rating, matchesPlayed, winCount }) => ({
+    name: player.name,
+    rating,
+    matchesPlayed,
+    winCount,
+  }));
+  const unratedMatchCount = replay.outcomes.length - ratedMatchCount;
+  const report = { ratedMatchCount, unratedMatchCount, skippedMatchCount, standings };
+  console.log(JSON.stringify(report, null, 2));
+}
+
+try {
+  inspectImport();
+} catch (error) {
+  console.error(`error: ${error instanceof Error ? error.message : String(error)}`);
+  process.exitCode = 1;
+}

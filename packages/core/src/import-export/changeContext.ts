@@ -1,0 +1,4 @@
+export interface ChangeContext {
+  nowMs: number;
+  createId(): string;
+}

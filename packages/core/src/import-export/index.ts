@@ -1,0 +1,28 @@
+export {
+  canRestoreAsNewPlayer,
+  createRestoreChanges,
+  type RestoreOptions,
+} from "./backup/createRestoreChanges";
+export { exportBackup } from "./backup/exportBackup";
+export type { Backup } from "./backup/schema";
+export type { DecimalMark } from "./csv/cells";
+export { convertCsv } from "./csv/convertCsv";
+export type { DateOrder } from "./csv/dates";
+export { exportCsv } from "./csv/exportCsv";
+export { COLUMN_ROLES, type ColumnRole } from "./csv/headers";
+export * from "./csv/mapping";
+export { type CsvTable, getColumnCells } from "./csv/table";
+export * from "./errors";
+export type {
+  ImportHistory,
+  ImportIssue,
+  SkipReason,
+  SourcePlayer,
+  WarningReason,
+} from "./history";
+export { createImportChanges } from "./plan/createImportChanges";
+export * from "./plan/planImport";
+export { type ImportClock, type ImportPreview, previewImport } from "./plan/preview";
+export * from "./plan/suggestPlayers";
+export { createUndoChanges, type EarlierImport, getEarlierImports } from "./plan/undo";
+export * from "./readImportFile";
