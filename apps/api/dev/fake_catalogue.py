@@ -3,6 +3,7 @@ import re
 from palmares.catalogue.interface import MAX_RESULT_COUNT
 from palmares.catalogue.normalization import get_search_terms, get_title_key
 from palmares.catalogue.schemas import CatalogueGame
+from palmares.database import Database
 
 # Catalogue id, name, year, minimum and maximum players; the most popular game first.
 GAMES = [
@@ -64,7 +65,7 @@ GAMES = [
 
 
 class FakeGameCatalogue:
-    async def search_games(self, query: str) -> list[CatalogueGame]:
+    async def search_games(self, database: Database, query: str) -> list[CatalogueGame]:
         query_key = get_title_key(query)
         terms = get_search_terms(query)
         exact_games, partial_games = [], []
@@ -76,5 +77,5 @@ class FakeGameCatalogue:
                 partial_games.append(game)
         return [*exact_games, *partial_games][:MAX_RESULT_COUNT]
 
-    async def get_attribution(self) -> str | None:
+    async def get_attribution(self, database: Database) -> str | None:
         return None

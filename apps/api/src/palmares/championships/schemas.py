@@ -1,8 +1,8 @@
 from datetime import date
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field, StringConstraints, model_validator
 
 from palmares.schemas import Instant, Schema, SyncedRecord
 
@@ -52,6 +52,13 @@ class Championship(ChampionshipBase, SyncedRecord):
     finished_at: Instant | None
     final_standings: list[FinalStanding] | None
     deleted_at: Instant | None
+
+    @model_validator(mode="after")
+    def clear_unfinished_standings(self) -> Self:
+        """A table with no rows cannot tell null standings from empty ones; the status does."""
+        if self.status != "finished":
+            self.final_standings = None
+        return self
 
 
 class CountedMatch(Schema):

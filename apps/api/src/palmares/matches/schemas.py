@@ -5,6 +5,8 @@ from pydantic import Field, FiniteFloat, StringConstraints
 
 from palmares.schemas import Instant, Schema, SyncedRecord
 
+RevisionAction = Literal["edit", "delete", "restore", "conflict"]
+
 
 class GameFields(Schema):
     id: UUID
@@ -58,7 +60,7 @@ class MatchRevision(Schema):
 
     id: UUID
     match_id: UUID
-    action: Literal["edit", "delete", "restore", "conflict"]
+    action: RevisionAction
     user_id: UUID | None
     created_at: Instant
     replaced_version: MatchFields = Field(

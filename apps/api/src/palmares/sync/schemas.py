@@ -1,7 +1,7 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, SkipValidation
 
 from palmares.championships.schemas import Championship
 from palmares.errors import ErrorCode
@@ -24,7 +24,8 @@ class RecordSet(Schema):
 
 
 class PushRequest(Schema):
-    changes: Annotated[list[Change], Field(max_length=MAX_CHANGE_COUNT)]
+    # The push validates each change by itself, so that a malformed one is one rejection.
+    changes: Annotated[list[SkipValidation[Change]], Field(max_length=MAX_CHANGE_COUNT)]
 
 
 class ChangeResult(Schema):
