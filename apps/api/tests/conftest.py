@@ -11,6 +11,7 @@ from palmares.app import create_app
 from palmares.services import Services
 from palmares.settings import Settings
 from tests.accounts import Account, FakeMailer, generate_email
+from tests.servers import run_server
 
 UNREACHABLE_RATE_LIMIT = 1_000_000
 
@@ -111,3 +112,10 @@ def execute(database):
             return await connection.execute(statement)
 
     return execute
+
+
+@pytest.fixture(scope="session")
+async def server(settings, tmp_path_factory):
+    """The production entry with two workers, on the same database and media as `client`."""
+    async with run_server(settings, tmp_path_factory.mktemp("server") / "log") as server:
+        yield server

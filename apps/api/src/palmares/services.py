@@ -7,12 +7,14 @@ from fastapi import Depends
 from starlette.requests import HTTPConnection
 
 from palmares.auth.mailer import Mailer
+from palmares.catalogue.interface import GameCatalogue
 from palmares.settings import Settings
 
 
 @dataclass(frozen=True)
 class Services:
     mailer: Mailer
+    catalogue: GameCatalogue
 
 
 async def get_services(connection: HTTPConnection) -> Services:
