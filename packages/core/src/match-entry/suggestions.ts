@@ -27,7 +27,7 @@ export function getRecentGames(replay: LeagueReplay): PlayedGame[] {
 export function getFrequentPlayers(replay: LeagueReplay): Player[] {
   const countMatches = (player: Player): number => getPlayerResults(replay, player.id).length;
   return replay.records.players
-    .filter(isSelectable)
+    .filter(isSelectablePlayer)
     .sort(
       (first, second) =>
         countMatches(second) - countMatches(first) ||
@@ -43,7 +43,7 @@ export function filterSelectablePlayerIds(
   const resolvedIds = new Set(playerIds.map((id) => resolvePlayerId(replay.mergedIds, id)));
   return [...resolvedIds].filter((id) => {
     const player = replay.playersById.get(id);
-    return player !== undefined && isSelectable(player);
+    return player !== undefined && isSelectablePlayer(player);
   });
 }
 
@@ -52,6 +52,6 @@ export function getLastParticipantIds(replay: LeagueReplay): string[] {
   return filterSelectablePlayerIds(replay, playerIds);
 }
 
-function isSelectable(player: Player): boolean {
+export function isSelectablePlayer(player: Player): boolean {
   return player.mergedIntoId === null && player.archivedAt === null && !player.isFormerMember;
 }
