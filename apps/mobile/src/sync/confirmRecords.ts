@@ -9,7 +9,7 @@ export function createRecordSet(): RecordSet {
   return mapTables(() => []);
 }
 
-export function getRecordLeagueId(record: AnyRecord): string {
+function getRecordLeagueId(record: AnyRecord): string {
   return "leagueId" in record ? record.leagueId : record.id;
 }
 

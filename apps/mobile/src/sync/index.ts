@@ -3,11 +3,12 @@ export type { SyncState } from "@/storage/records";
 
 export type { Account } from "./AccountManager";
 export { AccountProvider } from "./AccountProvider";
-export type { ChangeInput } from "./changes";
+export { type ChangeInput, getChangeTarget } from "./changes";
 export * from "./hooks";
 export { LOCAL_USER_ID } from "./localLeague";
 export * from "./recordFields";
 export { createPhotoChanges, type StoredPhoto } from "./Session";
 export type { SyncPhase, SyncStatus } from "./SyncEngine";
+export { getUnsentPhotos } from "./uploads";
 export { useMediaUri } from "./useMediaUri";
 export type * from "./viewTypes";

@@ -14,7 +14,9 @@ function createMessage(news: News, t: TFunction): NotificationMessage {
   const leagueUrl = `/league/${records.league.id}`;
   const describeMatch = (key: "match" | "conflict", match: DeviceMatch): NotificationMessage => ({
     title,
-    body: t(`sync.news.${key}`, { game: gamesById.get(match.gameId)?.name }),
+    body: t(`sync.news.${key}`, {
+      game: gamesById.get(match.gameId)?.name ?? t("sync.unknownGame"),
+    }),
     url: `${leagueUrl}/match/${match.id}`,
   });
   switch (news.kind) {

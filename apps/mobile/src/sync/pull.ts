@@ -62,6 +62,17 @@ function findLostLeagues(store: RecordStore, sentIds: ReadonlySet<string>): Leag
     .map(({ leagueId }) => ({ leagueId, reason: "unknown" }));
 }
 
+/** A user who was removed and rejoined between two pages is still a member. */
+function getFinalRemovals(pages: readonly PullResponse[]): LeagueRemoval[] {
+  return pages.flatMap((page, index) =>
+    page.removals.filter(({ leagueId }) =>
+      pages
+        .slice(index + 1)
+        .every(({ records }) => records.leagues.every(({ id }) => id !== leagueId)),
+    ),
+  );
+}
+
 /**
  * Applies all pages of one pull together, so that no screen sees a match before its players. The
  * cursor is written after the records, and applying the same pages again is harmless.
@@ -75,7 +86,7 @@ export function applyPull(pages: readonly PullResponse[], context: PullContext):
   }
   const removals = isReset
     ? findLostLeagues(store, new Set(recordsByLeagueId.keys()))
-    : pages.flatMap((page) => page.removals);
+    : getFinalRemovals(pages);
   for (const removal of removals) applyRemoval(removal, context);
 
   const cursor = pages[pages.length - 1]?.cursor;
