@@ -23,7 +23,8 @@ export function MenuSheet({ title, isOpen, onClose, items }: MenuSheetProps): Re
     <Sheet title={title} isOpen={isOpen} onClose={onClose}>
       <Column>
         {items.map(
-          (item) => item && <MenuRow key={item.label} {...item} onPress={() => selectItem(item)} />,
+          (item, index) =>
+            item && <MenuRow key={index} {...item} onPress={() => selectItem(item)} />,
         )}
       </Column>
     </Sheet>

@@ -1,0 +1,1 @@
+export { LeagueListScreen as default } from "@/features/leagues/LeagueListScreen";

@@ -1,0 +1,1 @@
+export { ClaimGuestScreen as default } from "@/features/members/ClaimGuestScreen";

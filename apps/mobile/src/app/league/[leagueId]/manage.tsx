@@ -1,0 +1,1 @@
+export { ManageLeagueScreen as default } from "@/features/leagues/ManageLeagueScreen";
