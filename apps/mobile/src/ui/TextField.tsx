@@ -1,5 +1,5 @@
-import { type ReactElement, type Ref, useState } from "react";
-import { TextInput, type TextInputProps } from "react-native";
+import { type ReactElement, type ReactNode, type Ref, useState } from "react";
+import { TextInput, type TextInputProps, View } from "react-native";
 
 import { createThemedStyles, fonts, getSpace, RADIUS, useColors, useThemeName } from "@/theme";
 
@@ -12,6 +12,8 @@ export interface TextFieldProps extends TextInputProps {
   error?: string;
   /** Large, spaced characters, for a sign-in or join code. */
   isCode?: boolean;
+  /** An `IconButton` inside the trailing edge. */
+  accessory?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -20,6 +22,7 @@ export function TextField({
   hint,
   error,
   isCode = false,
+  accessory,
   style,
   onFocus,
   onBlur,
@@ -34,30 +37,34 @@ export function TextField({
       <Text variant="label" color="textMuted" aria-hidden>
         {label}
       </Text>
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
-        keyboardAppearance={themeName}
-        maxFontSizeMultiplier={isCode ? 1.3 : undefined}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          props.multiline && styles.multiline,
-          isCode && styles.code,
-          isFocused && styles.focused,
-          error !== undefined && styles.invalid,
-          style,
-        ]}
-        {...props}
-      />
+      <View>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.textMuted}
+          selectionColor={colors.accent}
+          keyboardAppearance={themeName}
+          maxFontSizeMultiplier={isCode ? 1.3 : undefined}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            props.multiline && styles.multiline,
+            isCode && styles.code,
+            accessory !== undefined && styles.withAccessory,
+            isFocused && styles.focused,
+            error !== undefined && styles.invalid,
+            style,
+          ]}
+          {...props}
+        />
+        {accessory && <View style={styles.accessory}>{accessory}</View>}
+      </View>
       {error !== undefined && (
         <Text variant="caption" color="negative" role="alert" aria-live="polite">
           {error}
@@ -89,6 +96,14 @@ const useStyles = createThemedStyles((colors) => ({
   },
   multiline: { minHeight: 104, textAlignVertical: "top" },
   code: { fontFamily: fonts.monoMedium, fontSize: 28, letterSpacing: 8, textAlign: "center" },
+  withAccessory: { paddingRight: getSpace(13) },
+  accessory: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    right: getSpace(1),
+    justifyContent: "center",
+  },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.negative },
 }));
