@@ -17,6 +17,6 @@ export * from "./statistics/standings";
 export * from "./statistics/badges";
 export * from "./statistics/gameSummary";
 export * from "./statistics/profile";
-export { getDuelCount, getRivalry } from "./statistics/rivalry";
+export { getDuelCount, getOpponentRecords, getRivalry } from "./statistics/rivalry";
 export type { Duel, HeadToHead, OpponentRecord, Rivalry } from "./statistics/rivalry";
 export * from "./tools";

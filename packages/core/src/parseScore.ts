@@ -1,6 +1,8 @@
 const NUMBER = String.raw`(?:\d+(?:\.\d*)?|\.\d+)`;
 const SUM = new RegExp(`^[+-]?${NUMBER}(?:[+-]${NUMBER})*[+-]?$`);
 const TERM = new RegExp(`[+-]?${NUMBER}`, "g");
+// Nearly every score of an import has this form, which needs none of the work below.
+const SMALL_WHOLE_NUMBER = /^\d{1,9}$/;
 const DECIMAL_DIGIT_COUNT = 6;
 
 /**
@@ -8,6 +10,7 @@ const DECIMAL_DIGIT_COUNT = 6;
  * Returns null for empty or unreadable text.
  */
 export function parseScore(text: string): number | null {
+  if (SMALL_WHOLE_NUMBER.test(text)) return Number(text);
   const expression = text
     .replace(/\u2212/g, "-")
     .replace(/,/g, ".")

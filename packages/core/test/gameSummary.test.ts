@@ -30,7 +30,7 @@ test("the record is the lowest score where the lowest wins", () => {
 
 test("a game with no match has no record and no averages", () => {
   expect(getGameSummary(replayMatches(scoredMatches), "Azul")).toMatchObject({
-    matches: [],
+    outcomes: [],
     recordResult: null,
     averageScore: null,
     averageDurationMin: null,

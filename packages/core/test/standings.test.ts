@@ -117,6 +117,18 @@ describe("filters", () => {
     ]);
   });
 
+  test("a game filter leaves out those who have not played the game", () => {
+    const replay = replayMatches([
+      buildMatch({ A: 1, C: 2 }),
+      buildMatch({ A: 1, B: 2 }, { gameId: "Azul" }),
+    ]);
+
+    expect(getRanks(replay, { gameId: "Azul" })).toEqual([
+      ["A", 1],
+      ["B", 2],
+    ]);
+  });
+
   test("a period limits the counts and the change, and keeps the current rating", () => {
     const since = "2026-01-01T00:00:00.000Z";
     const replay = replayMatches([

@@ -1,4 +1,3 @@
-import type { Match } from "@palmares/api-schema";
 import type { LeagueReplay, MatchOutcome, PlayerResult } from "../ratings/types";
 import { groupByGame } from "./tally";
 
@@ -7,7 +6,7 @@ export type ScoredResult = PlayerResult & { score: number };
 /** Every figure includes unrated matches. */
 export interface GameSummary {
   /** Newest first. */
-  matches: Match[];
+  outcomes: MatchOutcome[];
   /** The best score in the game's direction; a tie goes to whoever reached it first. */
   recordResult: ScoredResult | null;
   averageScore: number | null;
@@ -18,11 +17,11 @@ export interface GameSummary {
 
 export function getGameSummary(replay: LeagueReplay, gameId: string): GameSummary {
   const outcomes = replay.outcomes.filter((outcome) => outcome.match.gameId === gameId);
-  const matches = outcomes.map((outcome) => outcome.match).reverse();
+  const matches = outcomes.map((outcome) => outcome.match);
   const scoredResults = outcomes.flatMap(getScoredResults);
   const isLowestScoreBest = replay.gamesById.get(gameId)?.isLowestScoreBest ?? false;
   return {
-    matches,
+    outcomes: outcomes.reverse(),
     recordResult: findRecordResult(scoredResults, isLowestScoreBest),
     averageScore: calculateAverage(scoredResults.map((result) => result.score)),
     averageDurationMin: calculateAverage(matches.flatMap((match) => match.durationMin ?? [])),

@@ -9,7 +9,7 @@ import { tallyResults, type ResultTally } from "./tally";
 const GAME_NIGHT_DURATION_MS = 12 * 60 * 60 * 1000;
 
 export interface StandingsFilter {
-  /** Rates the matches of this game alone. */
+  /** Rates the matches of this game alone, and lists only those who have played it. */
   gameId?: string | null;
   /** An instant. Limits the counts and `ratingChange`; ratings and ranks stay the current ones. */
   since?: string | null;
@@ -39,6 +39,7 @@ export function getStandings(replay: LeagueReplay, filter: StandingsFilter = {})
 
   const rows = replay.records.players
     .filter((player) => player.mergedIntoId === null)
+    .filter((player) => !gameId || history.resultsByPlayerId.has(player.id))
     .map((player): SortableStanding => {
       const results = history.resultsByPlayerId.get(player.id) ?? [];
       const recentResults = changeStart === null ? [] : sliceResultsSince(results, changeStart);

@@ -1,1 +1,30 @@
-export const standings = {} as const;
+export const standings = {
+  gameFilter: "Game",
+  allGames: "All games",
+  periodFilter: "Period",
+  periods: { allTime: "All time", thisYear: "This year", last30Days: "Last 30 days" },
+  changeLegend: {
+    allTime: "± last game night",
+    thisYear: "± this year",
+    last30Days: "± last 30 days",
+  },
+  openGame: "Records and averages",
+  share: "Share standings",
+  unranked: "Not ranked",
+  archived: "Archived",
+  noMatches: "No rated matches",
+  record_one: "{{count, number}} played · {{winRate}} won",
+  record_other: "{{count, number}} played · {{winRate}} won",
+  rowLabel: "{{rank}}, {{name}}, rating {{rating}}",
+  changeLabel: "change {{change}}",
+  medalsLabel: "gold {{gold}}, silver {{silver}}, bronze {{bronze}}",
+  podiumLabel: "Podium, {{rank}}: {{name}}",
+  empty: {
+    title: "The podium is waiting",
+    message: "Log a rated match and the standings start here. Everyone begins at {{rating}}.",
+  },
+  emptyGame: {
+    title: "No ratings for this game",
+    message: "Only rated matches count. Log one, or choose another game.",
+  },
+} as const;
