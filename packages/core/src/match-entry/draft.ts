@@ -21,6 +21,8 @@ export interface MatchDraft extends Pick<
   "id" | "format" | "isRated" | "isCooperativeWin" | "durationMin" | "note" | "roundId"
 > {
   game: GameFields | null;
+  /** Whether the user set `game.isLowestScoreBest` here, so that it should be remembered. */
+  isScoringChanged: boolean;
   participants: DraftParticipant[];
   /** Null means the moment of saving. */
   time: Pick<MatchFields, "playedAt" | "utcOffsetMin"> | null;
@@ -30,6 +32,7 @@ export function createDraft(id: string, playerIds: readonly string[]): MatchDraf
   const emptyDraft: MatchDraft = {
     id,
     game: null,
+    isScoringChanged: false,
     participants: [],
     format: "individual",
     isRated: true,
@@ -47,6 +50,7 @@ export function createEditDraft(match: MatchFields, game: GameFields | null): Ma
   return {
     id: match.id,
     game,
+    isScoringChanged: false,
     participants: match.results.map((result, index) => ({
       playerId: result.playerId,
       rank: isCooperative ? null : result.position,
@@ -110,7 +114,8 @@ export function setGame(
 ): MatchDraft {
   if (game.id === draft.game?.id) return draft;
   const roundGameId = findRound(championships, draft.roundId)?.round.gameId ?? game.id;
-  const nextDraft = { ...draft, game, roundId: roundGameId === game.id ? draft.roundId : null };
+  const roundId = roundGameId === game.id ? draft.roundId : null;
+  const nextDraft = { ...draft, game, isScoringChanged: false, roundId };
   return game.isLowestScoreBest === draft.game?.isLowestScoreBest
     ? nextDraft
     : rankByScores(nextDraft);

@@ -90,7 +90,8 @@ export function setScoreText(draft: MatchDraft, sideId: string, scoreText: strin
 
 export function setLowestScoreBest(draft: MatchDraft, isLowestScoreBest: boolean): MatchDraft {
   if (draft.game === null || draft.game.isLowestScoreBest === isLowestScoreBest) return draft;
-  return rankByScores({ ...draft, game: { ...draft.game, isLowestScoreBest } });
+  const game = { ...draft.game, isLowestScoreBest };
+  return rankByScores({ ...draft, game, isScoringChanged: true });
 }
 
 /** Sets the positions from the scores once every side has one. */
