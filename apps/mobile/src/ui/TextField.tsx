@@ -8,6 +8,8 @@ import { Text } from "./Text";
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
+  /** For a field whose row or column already names it. Screen readers still get `label`. */
+  isLabelHidden?: boolean;
   hint?: string;
   error?: string;
   /** Large, spaced characters, for a sign-in or join code. */
@@ -19,6 +21,7 @@ export interface TextFieldProps extends TextInputProps {
 
 export function TextField({
   label,
+  isLabelHidden = false,
   hint,
   error,
   isCode = false,
@@ -34,9 +37,11 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Column gap={2}>
-      <Text variant="label" color="textMuted" aria-hidden>
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant="label" color="textMuted" aria-hidden>
+          {label}
+        </Text>
+      )}
       <View>
         <TextInput
           aria-label={label}
