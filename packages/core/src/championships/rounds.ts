@@ -1,4 +1,6 @@
-import type { Championship, ErrorCode, Match, Round } from "@palmares/api-schema";
+import type { Championship, ErrorCode, Match, Round, RoundFields } from "@palmares/api-schema";
+
+import type { RoundResult } from "./roundResults";
 
 export interface ChampionshipRound {
   championship: Championship;
@@ -25,7 +27,7 @@ export function findRound(
   return undefined;
 }
 
-function acceptsGame(round: Round, gameId: string): boolean {
+function acceptsGame(round: Pick<Round, "gameId">, gameId: string): boolean {
   return round.gameId === null || round.gameId === gameId;
 }
 
@@ -57,6 +59,17 @@ export function getRoundRefusalCode(
   if (target.championship.status === "draft") return "championship_not_active";
   if (target.round.status === "closed" && match.roundId !== previousRoundId) return "round_closed";
   return acceptsGame(target.round, match.gameId) ? null : "wrong_round_game";
+}
+
+/** Whether each match of `storedRounds` still has a round, and one that takes its game, in `rounds`. */
+export function canReplaceRounds(
+  storedRounds: readonly RoundResult[],
+  rounds: readonly Pick<RoundFields, "id" | "gameId">[],
+): boolean {
+  return storedRounds.every(({ round: { id }, outcomes }) => {
+    const replacement = rounds.find((round) => round.id === id);
+    return outcomes.every(({ match }) => replacement && acceptsGame(replacement, match.gameId));
+  });
 }
 
 export function isMatchInFinishedSeason(

@@ -1,8 +1,13 @@
 import { describe, expect, it } from "vitest";
 
-import { getOpenRounds, getRoundRefusalCode, isMatchInFinishedSeason } from "../../src";
+import {
+  canReplaceRounds,
+  getOpenRounds,
+  getRoundRefusalCode,
+  isMatchInFinishedSeason,
+} from "../../src";
 import { buildChampionship } from "../support";
-import { buildRound } from "./fixtures";
+import { buildRound, buildRoundMatch, getTable } from "./fixtures";
 
 const rounds = [
   buildRound(1, { status: "closed" }),
@@ -54,5 +59,19 @@ describe("isMatchInFinishedSeason", () => {
     [false, "a match without a round", finished, null],
   ])("is %s for %s", (expected, _, championship, roundId) => {
     expect(isMatchInFinishedSeason([championship], { roundId })).toBe(expected);
+  });
+});
+
+describe("canReplaceRounds", () => {
+  const matches = [buildRoundMatch(1, { A: 1, B: 2 }, { gameId: "Catan" })];
+  const storedRounds = getTable({ matches }).rounds;
+
+  it.each([
+    [true, "removing rounds without matches", [buildRound(1)]],
+    [true, "giving a round the game of its matches", [buildRound(1, { gameId: "Catan" })]],
+    [false, "giving a round with matches another game", [buildRound(1, { gameId: "Azul" })]],
+    [false, "removing a round with matches", [buildRound(2)]],
+  ])("is %s for %s", (expected, _, newRounds) => {
+    expect(canReplaceRounds(storedRounds, newRounds)).toBe(expected);
   });
 });

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCurrentLeague } from "@/features/league-home/useCurrentLeague";
+import { type GameLabel, getWinners, useMatchText } from "@/features/matches/useMatchText";
 import { PlayerAvatar } from "@/features/members/PlayerAvatar";
-import { usePlayerDirectory } from "@/features/members/playerDirectory";
 import { useFormatter } from "@/i18n/format";
 import { GameTile } from "@/ui/GameTile";
 import { Laurel } from "@/ui/Laurel";
@@ -16,17 +16,16 @@ import { CardFrame } from "./CardFrame";
 import { CardRows } from "./CardRows";
 import { ShareCardSheet, type ShareSheetProps } from "./ShareCardSheet";
 
-const MAX_NAMED_WINNER_COUNT = 3;
-
 export function MatchShareSheet({
   matchId,
   ...sheetProps
 }: ShareSheetProps & { matchId: string }): ReactElement | null {
   const { t } = useTranslation();
   const { replay } = useCurrentLeague();
+  const { getGameLabel } = useMatchText();
   const outcome = replay.outcomesByMatchId.get(matchId);
   if (!outcome) return null;
-  const game = replay.gamesById.get(outcome.match.gameId) ?? { name: "", thumbnailUrl: null };
+  const game = getGameLabel(replay.gamesById.get(outcome.match.gameId));
   return (
     <ShareCardSheet
       title={t("shareCards.match.title")}
@@ -40,37 +39,25 @@ export function MatchShareSheet({
 
 interface MatchCardProps {
   outcome: MatchOutcome;
-  game: { name: string; thumbnailUrl: string | null };
+  game: GameLabel;
 }
 
 function MatchCard({ outcome: { match, isRated, results }, game }: MatchCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDay, formatList, formatNumber } = useFormatter();
+  const { formatDay } = useFormatter();
   const { league } = useCurrentLeague().records;
-  const getPlayer = usePlayerDirectory();
+  const { describeOutcome, formatScore } = useMatchText();
   const isCooperative = match.format === "cooperative";
-  const winnerIds = results.filter(({ position }) => position === 1).map((row) => row.playerId);
-  const soleWinnerId = winnerIds.length === 1 ? winnerIds[0] : undefined;
+  const winners = getWinners(match);
+  const soleWinnerId = winners.length === 1 ? winners[0]?.playerId : undefined;
   const day = formatDay(getMatchDay(match), "long", true);
-
-  function getHeadline(): string {
-    const count = winnerIds.length;
-    if (isCooperative) {
-      return t(`shareCards.match.${match.isCooperativeWin ? "cooperativeWin" : "cooperativeLoss"}`);
-    }
-    if (count === results.length) return t("shareCards.match.draw");
-    if (count > MAX_NAMED_WINNER_COUNT) return t("shareCards.match.manyWinners", { count });
-    const names = formatList(winnerIds.map((playerId) => getPlayer(playerId).name));
-    return t("shareCards.match.winners", { count, names });
-  }
 
   const rows = [...results]
     .sort((first, second) => first.position - second.position)
     .map(({ playerId, position, score, ratingBefore, ratingAfter }) => ({
       playerId,
       rank: isCooperative ? null : position,
-      detail:
-        score === null ? undefined : t("shareCards.match.score", { score: formatNumber(score) }),
+      detail: score === null ? undefined : formatScore(score),
       value: isRated ? (
         <SignedNumber variant="smallValue" value={ratingAfter - ratingBefore} />
       ) : undefined,
@@ -80,7 +67,7 @@ function MatchCard({ outcome: { match, isRated, results }, game }: MatchCardProp
     <CardFrame
       eyebrow={league.name}
       title={game.name}
-      subtitle={isRated || isCooperative ? day : `${day} · ${t("shareCards.match.unrated")}`}
+      subtitle={isRated || isCooperative ? day : `${day} · ${t("matches.unrated")}`}
     >
       <Column gap={1} align="center">
         <Laurel size={116}>
@@ -91,7 +78,7 @@ function MatchCard({ outcome: { match, isRated, results }, game }: MatchCardProp
           )}
         </Laurel>
         <Text variant="sheetTitle" align="center">
-          {getHeadline()}
+          {describeOutcome(match, "wins")}
         </Text>
       </Column>
       <CardRows rows={rows} />

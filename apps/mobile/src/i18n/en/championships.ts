@@ -1,7 +1,7 @@
 export const championships = {
   title: "Championships",
   create: "New championship",
-  status: { draft: "Draft", active: "In play" },
+  status: { draft: "Draft", active: "In play", finished: "Finished" },
   points_one: "{{count}} point",
   points_other: "{{count}} points",
   roundWins_one: "{{count}} round won",
@@ -21,7 +21,6 @@ export const championships = {
     leader_one: "{{names}} leads on {{points}}",
     leader_other: "{{names}} lead on {{points}}",
     noMatches: "No matches yet",
-    latestSeason: "Latest season",
   },
   table: {
     live: "Live table",
@@ -58,11 +57,12 @@ export const championships = {
     close: "Close round",
     reopen: "Reopen round",
     add: "Add round",
+    added: "{{name}} added.",
     limit: "A championship has up to {{max}} rounds.",
   },
   draft: {
-    owner: "This is a draft. Start it when the rounds are ready to take matches.",
-    member: "This is a draft. It takes matches once the league's owner starts it.",
+    note: "No matches count yet. The table appears once the championship has started.",
+    member: "Waiting for the league's owner to start it.",
     start: "Start championship",
   },
   awaitingFinish: "Every round is closed. The league's owner can now finish the championship.",
@@ -85,7 +85,10 @@ export const championships = {
     pending: "The finish is saved on this phone. It becomes final once it syncs.",
   },
   celebration: {
-    title: "We have a champion",
+    roundWins: "Rounds won",
+    badge_one: "The title now shows on their profile, with its badge.",
+    badge_other: "The title now shows on their profiles, with its badge.",
+    open: "See the season",
     champions_one: "{{names}} takes the title",
     champions_other: "{{names}} share the title",
   },
@@ -123,7 +126,6 @@ export const championships = {
     fewerCountedRounds: "Count fewer rounds",
     moreCountedRounds: "Count more rounds",
     submit: "Create championship",
-    invalid: "Some details need fixing. They are marked above.",
     refusedTitle: "This cannot be changed",
   },
 } as const;

@@ -6,14 +6,6 @@ export const shareCards = {
   podiumStep: "{{position}}: {{name}}, {{value}}",
   match: {
     title: "Share match",
-    winners_one: "{{names}} wins",
-    winners_other: "{{names}} win",
-    manyWinners: "{{count}} players win",
-    draw: "It's a draw",
-    cooperativeWin: "Won together",
-    cooperativeLoss: "The game won",
-    score: "{{score}} pts",
-    unrated: "Unrated",
   },
   standings: {
     title: "Share standings",

@@ -3,7 +3,7 @@ import type { Translation } from "../types";
 export const championships: Translation<"championships"> = {
   title: "Campeonatos",
   create: "Nuevo campeonato",
-  status: { draft: "Borrador", active: "En juego" },
+  status: { draft: "Borrador", active: "En juego", finished: "Terminado" },
   points_one: "{{count}} punto",
   points_other: "{{count}} puntos",
   roundWins_one: "{{count}} ronda ganada",
@@ -23,7 +23,6 @@ export const championships: Translation<"championships"> = {
     leader_one: "Lidera {{names}} con {{points}}",
     leader_other: "Lideran {{names}} con {{points}}",
     noMatches: "Aún no hay partidas",
-    latestSeason: "Última temporada",
   },
   table: {
     live: "En juego",
@@ -60,11 +59,12 @@ export const championships: Translation<"championships"> = {
     close: "Cerrar ronda",
     reopen: "Reabrir ronda",
     add: "Añadir ronda",
+    added: "Se ha añadido: {{name}}.",
     limit: "Un campeonato tiene como máximo {{max}} rondas.",
   },
   draft: {
-    owner: "Es un borrador. Empiézalo cuando las rondas estén listas para recibir partidas.",
-    member: "Es un borrador. Admitirá partidas cuando lo empiece quien organiza la liga.",
+    note: "Todavía no admite partidas. La clasificación aparecerá cuando empiece el campeonato.",
+    member: "Falta que lo empiece quien organiza la liga.",
     start: "Empezar campeonato",
   },
   awaitingFinish:
@@ -88,7 +88,10 @@ export const championships: Translation<"championships"> = {
     pending: "El final está guardado en este teléfono. Será definitivo al sincronizar.",
   },
   celebration: {
-    title: "El título tiene nombre",
+    roundWins: "Rondas ganadas",
+    badge_one: "El título y su insignia ya aparecen en su perfil.",
+    badge_other: "El título y su insignia ya aparecen en sus perfiles.",
+    open: "Ver la temporada",
     champions_one: "{{names}} se lleva el título",
     champions_other: "{{names}} comparten el título",
   },
@@ -126,7 +129,6 @@ export const championships: Translation<"championships"> = {
     fewerCountedRounds: "Contar menos rondas",
     moreCountedRounds: "Contar más rondas",
     submit: "Crear campeonato",
-    invalid: "Hay datos que corregir. Están marcados más arriba.",
     refusedTitle: "Esto no se puede cambiar",
   },
 };

@@ -8,14 +8,6 @@ export const shareCards: Translation<"shareCards"> = {
   podiumStep: "{{position}}: {{name}}, {{value}}",
   match: {
     title: "Compartir partida",
-    winners_one: "Gana {{names}}",
-    winners_other: "Ganan {{names}}",
-    manyWinners: "Ganan {{count}} jugadores",
-    draw: "Empate",
-    cooperativeWin: "Victoria en equipo",
-    cooperativeLoss: "Ganó el juego",
-    score: "{{score}} pts",
-    unrated: "No puntúa",
   },
   standings: {
     title: "Compartir clasificación",

@@ -1,0 +1,1 @@
+export { ChampionshipsScreen as default } from "@/features/championships/ChampionshipsScreen";

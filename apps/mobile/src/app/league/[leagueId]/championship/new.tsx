@@ -1,0 +1,1 @@
+export { ChampionshipFormScreen as default } from "@/features/championships/form/ChampionshipFormScreen";

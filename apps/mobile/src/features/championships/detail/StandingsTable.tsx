@@ -1,0 +1,116 @@
+import type { ChampionshipStanding } from "@palmares/core";
+import Scale from "lucide-react-native/icons/scale";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { PlayerAvatar } from "@/features/members/PlayerAvatar";
+import { usePlayerDirectory } from "@/features/members/playerDirectory";
+import { useFormatter } from "@/i18n/format";
+import { createThemedStyles, getSpace } from "@/theme";
+import { Icon } from "@/ui/Icon";
+import { Column, Row } from "@/ui/Layout";
+import { Text } from "@/ui/Text";
+
+interface StandingsTableProps {
+  title: string;
+  standings: readonly ChampionshipStanding[];
+}
+
+// The figures stay under their column headings, which leaves the names room to scale.
+const MAX_COLUMN_FONT_SCALE = 1.2;
+
+export function StandingsTable({ title, standings }: StandingsTableProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const headingProps = {
+    variant: "label",
+    color: "textMuted",
+    maxFontSizeMultiplier: MAX_COLUMN_FONT_SCALE,
+  } as const;
+  return (
+    <Column>
+      <Row gap={2}>
+        <Text {...headingProps} role="heading" style={styles.fill}>
+          {title}
+        </Text>
+        <Text {...headingProps} aria-hidden style={styles.figure}>
+          {t("championships.table.rounds")}
+        </Text>
+        <Text {...headingProps} aria-hidden style={[styles.figure, styles.points]}>
+          {t("championships.table.points")}
+        </Text>
+      </Row>
+      {standings.map((standing, index) => (
+        <StandingRow key={standing.playerId} standing={standing} hasDivider={index > 0} />
+      ))}
+      <TiebreakNotes standings={standings} />
+    </Column>
+  );
+}
+
+interface StandingRowProps {
+  standing: ChampionshipStanding;
+  hasDivider: boolean;
+}
+
+function StandingRow({ standing, hasDivider }: StandingRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatOrdinal } = useFormatter();
+  const { playerId, rank, points, roundWinCount } = standing;
+  const { name } = usePlayerDirectory()(playerId);
+  const label = t("championships.table.row", {
+    position: formatOrdinal(rank),
+    name,
+    points: t("championships.points", { count: points }),
+    roundWins: t("championships.roundWins", { count: roundWinCount }),
+  });
+  const figureProps = { maxFontSizeMultiplier: MAX_COLUMN_FONT_SCALE };
+  return (
+    <Row accessible aria-label={label} gap={2} style={[styles.row, hasDivider && styles.divider]}>
+      <Text {...figureProps} variant="smallValue" color="accentText" style={styles.rank}>
+        {rank}
+      </Text>
+      <PlayerAvatar playerId={playerId} size={30} />
+      <Text variant="itemTitle" style={[styles.fill, styles.name]}>
+        {name}
+      </Text>
+      <Text {...figureProps} variant="caption" color="textMuted" style={styles.figure}>
+        {roundWinCount}
+      </Text>
+      <Text {...figureProps} variant="statValue" style={[styles.figure, styles.points]}>
+        {points}
+      </Text>
+    </Row>
+  );
+}
+
+function TiebreakNotes({ standings }: Pick<StandingsTableProps, "standings">): ReactElement[] {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const getPlayer = usePlayerDirectory();
+  return standings.flatMap(({ playerId, tiebreak }, index) => {
+    const next = standings[index + 1];
+    if (tiebreak === null || !next) return [];
+    const names = { name: getPlayer(playerId).name, other: getPlayer(next.playerId).name };
+    return (
+      <Row key={playerId} gap={2.5} style={[styles.note, styles.divider]}>
+        <Icon icon={Scale} size={16} />
+        <Text variant="caption" color="textMuted">
+          {t(`championships.table.tiebreak.${tiebreak}`, names)}
+        </Text>
+      </Row>
+    );
+  });
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { minHeight: 52, paddingVertical: getSpace(2) },
+  note: { paddingVertical: getSpace(2.5) },
+  divider: { borderTopWidth: 1, borderTopColor: colors.border },
+  fill: { flex: 1 },
+  rank: { minWidth: 18, flexShrink: 0 },
+  name: { marginLeft: getSpace(1) },
+  figure: { flexShrink: 0, textAlign: "right" },
+  points: { minWidth: 58 },
+}));
