@@ -27,8 +27,8 @@ async function waitForAssets(page: Page): Promise<void> {
 }
 
 export const test = deviceTest.extend<Fixtures>({
-  t: async ({ locale = "en" }, use) => {
-    await use(createI18n(locale).t);
+  t: async ({ locale }, use) => {
+    await use(createI18n(locale ?? "en").t);
   },
 
   capture: async ({ page, fontScale }, use, { project }) => {
