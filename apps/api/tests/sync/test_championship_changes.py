@@ -105,7 +105,7 @@ async def test_a_whole_season_loads_in_one_push(owner, unsaved_season):
     championship = await season.pull()
     assert (championship["status"], championship["finishedAt"]) == ("finished", CREATED_AT)
     assert championship["finalStandings"] == finish["finalStandings"]
-    assert [round_["status"] for round_ in championship["rounds"]] == ["closed", "closed"]
+    assert [round_["status"] for round_ in championship["rounds"]] == ["closed", "open"]
 
 
 async def test_only_the_owner_runs_a_championship(member, season):

@@ -4,10 +4,11 @@ from uuid import UUID
 
 import pytest
 from sqlalchemy import event, update
+from typer.testing import CliRunner
 
+from palmares.cli import app as cli_app
 from palmares.leagues.models import LeagueModel
 from palmares.sync.cursor import decode_cursor, encode_cursor
-from palmares.sync.epoch import replace_epoch
 from palmares.sync.push import apply_changes
 from palmares.sync.tables import MATCHES
 from tests.changes import build_edit, build_game, build_photo, build_player
@@ -208,10 +209,9 @@ async def test_a_cursor_grants_no_access(owner, stranger, league):
 
 
 @pytest.mark.usefixtures("small_pages")
-async def test_a_new_epoch_restarts_the_pull_from_zero(owner, league, database):
+async def test_a_new_epoch_restarts_the_pull_from_zero(owner, league, database_url):
     expected_ids = list_ids(await owner.pull(), "players")
-    async with database.engine.begin() as connection:
-        await replace_epoch(connection)
+    CliRunner().invoke(cli_app, ["rotate-epoch"], env={"DATABASE_URL": database_url})
 
     pages = await owner.pull()
 

@@ -20,7 +20,7 @@ def split_words(text: str) -> list[str]:
 
 def get_title_key(title: str) -> str:
     """Return the key for exact matches. A title with no letter or digit keeps its symbols."""
-    return "".join(split_words(title) or title.split())
+    return "".join(split_words(title) or filter(str.isprintable, title.replace(" ", "")))
 
 
 def get_search_terms(query: str) -> list[str]:

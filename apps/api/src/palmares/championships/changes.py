@@ -160,9 +160,6 @@ async def finish_championship(context: ChangeContext, change: ChampionshipFinish
     ]
     if standings:
         await context.connection.execute(insert(FinalStandingModel), standings)
-    await context.connection.execute(
-        update(RoundModel).filter_by(championship_id=championship.id).values(status="closed")
-    )
     values = {"status": "finished", "finished_at": clamp_to_now(change.finished_at)}
     await context.update_record(CHAMPIONSHIPS, championship.id, values)
     return APPLIED

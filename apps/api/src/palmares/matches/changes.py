@@ -1,12 +1,13 @@
 """Push handlers for games and matches."""
 
 from datetime import UTC, datetime
+from uuid import UUID
 
 from sqlalchemy import bindparam, delete, func, insert, select
 
 from palmares.championships.rounds import get_round_warning_code, require_unfinished_season
 from palmares.errors import ApiError, ErrorCode
-from palmares.leagues.models import PlayerModel
+from palmares.leagues.models import LeagueModel, PlayerModel
 from palmares.matches.audit import create_snapshot, record_revision
 from palmares.matches.models import MatchModel, MatchResultModel
 from palmares.matches.schemas import Match, MatchFields
@@ -42,14 +43,14 @@ async def save_game(context: ChangeContext, change: GameSaveChange) -> Outcome:
     return await context.overwrite_record(GAMES, change, stored, change.record.model_dump())
 
 
-def require_logger_or_owner(context: ChangeContext, match: Match) -> None:
-    if context.user_id not in (match.logged_by, context.league.owner_id):
+def require_logger_or_owner(league: LeagueModel, match: Match | MatchModel, user_id: UUID) -> None:
+    if user_id not in (match.logged_by, league.owner_id):
         message = f"the user neither logged match {match.id} nor owns its league"
         raise ApiError(ErrorCode.NOT_LOGGER_OR_OWNER, message)
 
 
 async def require_editable_match(context: ChangeContext, match: Match) -> None:
-    require_logger_or_owner(context, match)
+    require_logger_or_owner(context.league, match, context.user_id)
     await require_unfinished_season(context, match)
 
 
@@ -68,12 +69,6 @@ async def require_distinct_participants(context: ChangeContext, match: MatchFiel
                 message = f"two participants resolve to player {player_id}"
                 raise ApiError(ErrorCode.DUPLICATE_PLAYER, message)
             visited_ids.add(player_id)
-
-
-async def require_match_capacity(context: ChangeContext) -> None:
-    result = await context.connection.execute(COUNT_MATCHES, {"league_id": context.league.id})
-    if result.scalar_one() >= MAX_MATCH_COUNT:
-        raise ApiError(ErrorCode.MATCH_LIMIT, f"a league holds at most {MAX_MATCH_COUNT} matches")
 
 
 async def insert_results(context: ChangeContext, match: MatchFields) -> None:
@@ -96,12 +91,20 @@ async def save_match(context: ChangeContext, change: MatchSaveChange) -> Outcome
         match = match.model_copy(update={"round_id": None})
     if stored is not None:
         return await edit_match(context, change, stored, match, warning_code)
+    await create_match(context, change, match)
+    return Outcome("applied", warning_code)
 
-    await require_match_capacity(context)
+
+async def create_match(context: ChangeContext, change: MatchSaveChange, match: MatchFields) -> None:
+    if context.match_count is None:
+        result = await context.connection.execute(COUNT_MATCHES, {"league_id": context.league.id})
+        context.match_count = result.scalar_one()
+    if context.match_count >= MAX_MATCH_COUNT:
+        raise ApiError(ErrorCode.MATCH_LIMIT, f"a league holds at most {MAX_MATCH_COUNT} matches")
     values = match.model_dump(exclude={"results"}) | {"logged_by": context.user_id}
     await context.insert_record(MATCHES, change, values)
     await insert_results(context, match)
-    return Outcome("applied", warning_code)
+    context.match_count += 1
 
 
 async def edit_match(
@@ -137,7 +140,7 @@ async def set_match_status(context: ChangeContext, change: MatchStatusChange) ->
     match = await context.require_record(MATCHES, change.match_id)
     if change.type == "match.dismissConflict":
         # Allowed in a finished season, where the banner could otherwise never be closed.
-        require_logger_or_owner(context, match)
+        require_logger_or_owner(context.league, match, context.user_id)
         await context.update_record(MATCHES, match.id, {"has_conflict": False})
         return APPLIED
 

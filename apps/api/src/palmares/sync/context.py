@@ -45,7 +45,7 @@ def is_superseded(change: BaseChange, stored: SyncedRecord) -> bool:
     return is_conflict(change, stored) and clamp_to_now(change.updated_at) < stored.updated_at
 
 
-@dataclass(frozen=True)
+@dataclass
 class ChangeContext:
     """One member's access to one locked league, for the length of a push."""
 
@@ -54,6 +54,8 @@ class ChangeContext:
     user_id: UUID
     # Every record that the push writes in this league gets this version.
     version: int
+    # Counted on first use, since a count reads every match of the league.
+    match_count: int | None = None
 
     async def find_record(self, table: RecordTable[Record], record_id: UUID) -> Record | None:
         records = await table.read_by_ids(self.connection, self.league.id, [record_id])

@@ -2,7 +2,8 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, insert, select
+import psycopg
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from palmares.sync.models import EpochModel
@@ -15,8 +16,10 @@ async def read_epoch(connection: AsyncConnection) -> UUID | None:
     return epoch
 
 
-async def replace_epoch(connection: AsyncConnection) -> UUID:
+def replace_epoch(connection: psycopg.Connection) -> UUID:
     epoch = uuid4()
-    await connection.execute(delete(EpochModel))
-    await connection.execute(insert(EpochModel).values(id=epoch))
+    with connection.transaction():
+        connection.execute("LOCK TABLE epochs IN EXCLUSIVE MODE")
+        connection.execute("DELETE FROM epochs")
+        connection.execute("INSERT INTO epochs VALUES (%s)", [epoch])
     return epoch
