@@ -38,7 +38,7 @@ interface Conversion {
 
 const context = { nowMs: Date.now(), createId: () => randomUUID() };
 
-function printIssue(label: string, issue: ImportIssue<string>): void {
+function formatIssue(issue: ImportIssue<string>): string {
   const day = issue.localTimeMs === null ? null : new Date(issue.localTimeMs).toISOString();
   const location = [
     issue.lineNumber && `line ${issue.lineNumber}`,
@@ -46,7 +46,7 @@ function printIssue(label: string, issue: ImportIssue<string>): void {
     issue.gameName,
   ];
   const value = issue.value === null ? "" : ` ${JSON.stringify(issue.value)}`;
-  console.error(`${label}: ${issue.reason}${value} (${location.filter(Boolean).join(", ")})`);
+  return `${issue.reason}${value} (${location.filter(Boolean).join(", ")})`;
 }
 
 function convertTable(table: CsvTable, dateOrder: DateOrder | undefined): ImportHistory {
@@ -73,9 +73,12 @@ function convertTable(table: CsvTable, dateOrder: DateOrder | undefined): Import
 
 function convertHistory(history: ImportHistory, records: LeagueRecords): Conversion {
   const preview = previewImport(history, records, getDeviceClock(context.nowMs));
-  for (const issue of preview.skipped) printIssue("skipped", issue);
-  for (const issue of preview.warnings) printIssue("warning", issue);
-  if (preview.newPlays.length === 0) throw new Error("file has no play that can be imported");
+  const skippedLines = preview.skipped.map(formatIssue);
+  if (preview.newPlays.length === 0) {
+    throw new Error(`every play was skipped, the first for ${skippedLines[0]}`);
+  }
+  for (const line of skippedLines) console.error(`skipped: ${line}`);
+  for (const issue of preview.warnings) console.error(`warning: ${formatIssue(issue)}`);
   const plan = planImport(preview, records, {
     playerMapping: suggestPlayers(preview, records, null),
     outsiders: new Set(),

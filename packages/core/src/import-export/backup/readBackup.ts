@@ -17,8 +17,10 @@ function getUniqueIds(records: readonly { id: string }[], path: string): Set<str
   return ids;
 }
 
-function isFinishComplete({ status, finishedAt, finalStandings }: BackupChampionship): boolean {
-  return status !== "finished" || (finishedAt !== null && finalStandings !== null);
+function isFinishConsistent({ status, finishedAt, finalStandings }: BackupChampionship): boolean {
+  return [finishedAt, finalStandings].every(
+    (value) => (value !== null) === (status === "finished"),
+  );
 }
 
 function checkConsistency(backup: Backup): void {
@@ -43,8 +45,8 @@ function checkConsistency(backup: Backup): void {
 
   backup.championships.forEach((championship, index) => {
     const path = `championships.${index}`;
-    if (!isFinishComplete(championship)) {
-      throw createDamagedFileError(path, "a finished season needs finishedAt and finalStandings");
+    if (!isFinishConsistent(championship)) {
+      throw createDamagedFileError(path, "status disagrees with finishedAt or finalStandings");
     }
     for (const { gameId } of championship.rounds) {
       requireReference(gameIds, gameId, `${path}.rounds`);

@@ -155,6 +155,8 @@ function convertPlay(play: BgStatsPlay, conversion: Conversion): SourcePlay | nu
     conversion.warnings.push(createIssue("invalid_score", location, scoreText));
   }
 
+  const entryTimeMs =
+    play.entryDate === play.playDate ? null : parseTimestamp(play.entryDate ?? "");
   const { format, isRated, isCooperativeWin, results } = getOutcome(play, participants, scoredGame);
   return {
     key,
@@ -162,7 +164,7 @@ function convertPlay(play: BgStatsPlay, conversion: Conversion): SourcePlay | nu
     lineNumber: null,
     game: scoredGame.game,
     localTimeMs,
-    localEntryTimeMs: parseTimestamp(play.entryDate ?? "") ?? localTimeMs,
+    localEntryTimeMs: entryTimeMs ?? localTimeMs,
     utcOffsetMin: null,
     durationMin: play.durationMin || null,
     note: play.comments || null,

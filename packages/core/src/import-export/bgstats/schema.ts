@@ -30,13 +30,13 @@ const playerSchema = z.object({
 
 /** Plays are validated one at a time, so that a damaged play does not stop the rest. */
 export const bgStatsFileSchema = z.object({
-  games: z.array(gameSchema),
+  games: z.array(z.compile(gameSchema)),
   players: z.array(playerSchema),
   plays: z.array(z.unknown()),
   userInfo: z.object({ meRefId: z.number() }).nullish().catch(null),
 });
 
-export const bgStatsPlaySchema = z.object({
+const playSchema = z.object({
   uuid: z.string().min(1),
   gameRefId: z.number(),
   playDate: z.string(),
@@ -58,6 +58,9 @@ export const bgStatsPlaySchema = z.object({
     )
     .default([]),
 });
+
+/** Compiled, because interpreting the schema would take most of the conversion's time. */
+export const bgStatsPlaySchema = z.compile(playSchema);
 
 export type BgStatsFile = z.infer<typeof bgStatsFileSchema>;
 export type BgStatsGame = z.infer<typeof gameSchema>;

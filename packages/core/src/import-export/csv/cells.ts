@@ -1,5 +1,6 @@
 import { normalizeName } from "../../names";
 import { parseScore } from "../../parseScore";
+import { cleanName } from "../text";
 
 export type DecimalMark = "." | ",";
 
@@ -28,6 +29,11 @@ export function escapeFormula(text: string): string {
 
 export function unescapeFormula(cell: string): string {
   return cell.startsWith("'") && FORMULA_PATTERN.test(cell) ? cell.slice(1) : cell;
+}
+
+/** Typed names vary more than stored ones: "Azul." and "Ａｚｕｌ" are both Azul. */
+export function getNameKey(cell: string): string {
+  return normalizeName(cleanName(cell).normalize("NFKC")).replace(/\.$/, "");
 }
 
 /** Null when the cell is empty or is not a yes or a no. */

@@ -1,5 +1,4 @@
 import { CUSTOM_CATALOGUE_ID } from "../../ids";
-import { normalizeName } from "../../names";
 import {
   createIssue,
   type ImportHistory,
@@ -17,7 +16,7 @@ import {
   type Participant,
 } from "../outcome";
 import { cleanName } from "../text";
-import { isBlank, parseDuration, parseFlag } from "./cells";
+import { getNameKey, isBlank, parseDuration, parseFlag } from "./cells";
 import { type ParsedDate, parseDate, parseTime, parseUtcOffset } from "./dates";
 import { getLineLocation, groupRows, type RowGroup } from "./groupRows";
 import type { ColumnRole } from "./headers";
@@ -35,7 +34,11 @@ interface Conversion extends IssueLog, ParticipantContext {
 
 /** The first filled cell of a column that describes the whole match. */
 function getMatchCell({ rows }: RowGroup, { layout }: Conversion, role: ColumnRole): string {
-  return rows.map((row) => getCell(row, layout.columns[role])).find(Boolean) ?? "";
+  for (const row of rows) {
+    const cell = getCell(row, layout.columns[role]);
+    if (cell !== "") return cell;
+  }
+  return "";
 }
 
 function getPlayTime(group: RowGroup, conversion: Conversion): ParsedDate | null {
@@ -53,14 +56,14 @@ function getPlayTime(group: RowGroup, conversion: Conversion): ParsedDate | null
 function getGame(name: string, group: RowGroup, conversion: Conversion): SourceGame {
   const idCell = getMatchCell(group, conversion, "catalogueId");
   const catalogueId = /^\d{1,9}$/.test(idCell) ? Number(idCell) : CUSTOM_CATALOGUE_ID;
-  const normalizedName = normalizeName(name);
-  const key = `${catalogueId}:${normalizedName}`;
+  const nameKey = getNameKey(name);
+  const key = `${catalogueId}:${nameKey}`;
   const game = conversion.gamesByKey.get(key) ?? {
     catalogueId,
     name,
     year: null,
     thumbnailUrl: null,
-    isLowestScoreBest: conversion.mapping.lowestScoreGames.includes(normalizedName),
+    isLowestScoreBest: conversion.mapping.lowestScoreGames.includes(nameKey),
   };
   conversion.gamesByKey.set(key, game);
   return game;
@@ -92,7 +95,7 @@ function createPlayKey(
   const results = participants.map(
     ({ player, rank, score, isWinner }) => `${player.key}|${rank}|${score}|${isWinner}`,
   );
-  const content = [localTimeMs, normalizeName(game.name), ...results.sort()].join("\n");
+  const content = [localTimeMs, getNameKey(game.name), ...results.sort()].join("\n");
   const occurrenceNumber = (occurrenceCounts.get(content) ?? 0) + 1;
   occurrenceCounts.set(content, occurrenceNumber);
   return `csv:${content}\n${occurrenceNumber}`;
@@ -111,7 +114,7 @@ function getDurationMin(group: RowGroup, conversion: Conversion, location: PlayL
 function convertGroup(group: RowGroup, conversion: Conversion): SourcePlay | null {
   const { identity, rows } = group;
   const hasGameColumn = conversion.layout.columns.game !== undefined;
-  const gameName = hasGameColumn ? identity.game : cleanName(conversion.mapping.gameName);
+  const gameName = cleanName(hasGameColumn ? identity.game : conversion.mapping.gameName);
   const time = getPlayTime(group, conversion);
   const location = {
     lineNumber: rows[0].lineNumber,

@@ -1,7 +1,6 @@
-import { normalizeName } from "../../names";
 import { createIssue, type IssueLog, type PlayLocation } from "../history";
-import { cleanName } from "../text";
-import { type Columns, getCell, type Layout } from "./layout";
+import { getNameKey } from "./cells";
+import { type Columns, getCell, isLongLayout, type Layout } from "./layout";
 import type { CsvRow, CsvTable } from "./table";
 
 /** The cells that tell one match from another. */
@@ -24,7 +23,7 @@ function getIdentity(row: CsvRow, columns: Columns): Identity {
     matchId: getCell(row, columns.matchId),
     date: getCell(row, columns.date),
     time: getCell(row, columns.time),
-    game: cleanName(getCell(row, columns.game)),
+    game: getCell(row, columns.game),
   };
 }
 
@@ -34,7 +33,7 @@ function continuesMatch(identity: Identity, previous: Identity): boolean {
 }
 
 export function getPlayerKey(name: string, sourcePlayerId: string): string {
-  return `csv:${normalizeName(cleanName(name))}#${sourcePlayerId}`;
+  return `csv:${getNameKey(name)}#${sourcePlayerId}`;
 }
 
 /** Without a match id, a player's second row for one date and game starts a rematch. */
@@ -51,7 +50,10 @@ function groupLongRows(rows: readonly CsvRow[], columns: Columns, log: IssueLog)
     const identity = getIdentity(row, columns);
     if (!previous || !continuesMatch(identity, previous.identity)) {
       const { matchId, date, time, game } = identity;
-      previous = { identity, key: [matchId, date, time, normalizeName(game)].join("\n") };
+      previous = {
+        identity,
+        key: [matchId, date, time, getNameKey(game)].join("\n"),
+      };
     }
     const playerKey = getPlayerKey(name, getCell(row, columns.playerId));
     const latest = latestByKey.get(previous.key);
@@ -71,7 +73,7 @@ function groupLongRows(rows: readonly CsvRow[], columns: Columns, log: IssueLog)
   return groups;
 }
 
-export function groupRows(table: CsvTable, { columns, slots }: Layout, log: IssueLog): RowGroup[] {
+export function groupRows(table: CsvTable, layout: Layout, log: IssueLog): RowGroup[] {
   const rows = table.rows.filter(({ cells, lineNumber }) => {
     // An unquoted separator shifts every cell after it into the wrong column.
     const extraCell = cells.slice(table.headers.length).find(Boolean);
@@ -80,6 +82,6 @@ export function groupRows(table: CsvTable, { columns, slots }: Layout, log: Issu
     }
     return !extraCell;
   });
-  if (slots.length === 1 && !slots[0]?.playerName) return groupLongRows(rows, columns, log);
-  return rows.map((row) => ({ identity: getIdentity(row, columns), rows: [row] }));
+  if (isLongLayout(layout)) return groupLongRows(rows, layout.columns, log);
+  return rows.map((row) => ({ identity: getIdentity(row, layout.columns), rows: [row] }));
 }

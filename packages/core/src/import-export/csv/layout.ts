@@ -16,7 +16,6 @@ export interface ParticipantSlot {
 export interface Layout {
   /** The columns that describe the whole match. */
   columns: Columns;
-  /** One slot means a row for each player; more mean a row for each match. */
   slots: ParticipantSlot[];
 }
 
@@ -28,6 +27,11 @@ const SLOT_ROLES: readonly ColumnRole[] = [
   "playerId",
   "archived",
 ];
+
+/** A long layout has a row for each player; a wide one has a row for each match. */
+export function isLongLayout({ slots }: Layout): boolean {
+  return slots.length === 1 && slots[0]?.playerName === null;
+}
 
 export function getCell({ cells }: CsvRow, columnIndex: number | undefined): string {
   return columnIndex === undefined ? "" : (cells[columnIndex] ?? "");

@@ -1,9 +1,11 @@
-import { normalizeName } from "../../names";
+import type { Game } from "@palmares/api-schema";
+
 import { cleanName } from "../text";
 import {
   type DecimalMark,
   type DecimalMarkEvidence,
   detectDecimalMark,
+  getNameKey,
   isBlank,
   parseNumber,
   parsePosition,
@@ -26,7 +28,7 @@ export interface ColumnMapping {
   /** Null while the file's dates could be either and the user has not said. */
   dateOrder: DateOrder | null;
   decimalMark: DecimalMark;
-  /** Normalized names of the games in which the lowest score wins. */
+  /** The games in which the lowest score wins, as keys of `getScoreRankedGames`. */
   lowestScoreGames: readonly string[];
 }
 
@@ -132,18 +134,35 @@ export function getDecimalMarkEvidence(
   return detectDecimalMark(getRoleCells(table, roles, SCORE_ROLES), defaultMark);
 }
 
-/** `roles` replaces the roles that the headers suggest. */
-export function proposeColumnMapping(
-  table: CsvTable,
-  roles: readonly ColumnRole[] = proposeRoles(table),
-): ColumnMapping {
+/** `games` are the league's, which already know whether their lowest score wins. */
+export function proposeColumnMapping(table: CsvTable, games: readonly Game[] = []): ColumnMapping {
+  const roles = proposeRoles(table);
   return {
     roles,
     gameName: "",
     dateOrder: getDateOrderEvidence(table, roles).order,
     decimalMark: getDecimalMarkEvidence(table, roles).decimalMark,
-    lowestScoreGames: [],
+    lowestScoreGames: games
+      .filter((game) => game.isLowestScoreBest)
+      .map(({ name }) => getNameKey(name)),
   };
+}
+
+/** What depends on the cells of the column's old or new role is detected again. */
+export function setColumnRole(
+  table: CsvTable,
+  mapping: ColumnMapping,
+  columnIndex: number,
+  role: ColumnRole,
+): ColumnMapping {
+  const roles = mapping.roles.map((current, index) => (index === columnIndex ? role : current));
+  const changedRoles = [role, mapping.roles[columnIndex] ?? null];
+  const result = { ...mapping, roles };
+  if (changedRoles.includes("date")) result.dateOrder = getDateOrderEvidence(table, roles).order;
+  if (hasRole(changedRoles, SCORE_ROLES)) {
+    result.decimalMark = getDecimalMarkEvidence(table, roles).decimalMark;
+  }
+  return result;
 }
 
 /** The first thing that the user must settle before the file can be converted. */
@@ -156,7 +175,7 @@ export function getMappingProblem(mapping: ColumnMapping): MappingProblem | null
   return mapping.dateOrder === null ? "missing_date_order" : null;
 }
 
-/** The games whose finishing order comes from scores, by normalized name. */
+/** The games whose finishing order comes from scores: their names, by key. */
 export function getScoreRankedGames(
   table: CsvTable,
   { roles, gameName }: Pick<ColumnMapping, "roles" | "gameName">,
@@ -164,5 +183,5 @@ export function getScoreRankedGames(
   if (hasRole(roles, ORDER_ROLES) || !hasRole(roles, SCORE_ROLES)) return new Map();
   const cells = roles.includes("game") ? getRoleCells(table, roles, ["game"]) : [gameName];
   const names = [...new Set(cells)].map(cleanName).filter(Boolean);
-  return new Map(names.map((name) => [normalizeName(name), name]));
+  return new Map(names.map((name) => [getNameKey(name), name]));
 }

@@ -1,10 +1,16 @@
-import { normalizeName } from "../../names";
 import type { SkipReason, SourcePlayer } from "../history";
 import type { Participant } from "../outcome";
 import { cleanName } from "../text";
-import { type DecimalMark, isBlank, parseFlag, parseNumber, parsePosition } from "./cells";
+import {
+  type DecimalMark,
+  getNameKey,
+  isBlank,
+  parseFlag,
+  parseNumber,
+  parsePosition,
+} from "./cells";
 import { getPlayerKey, type RowGroup } from "./groupRows";
-import { getCell, type Layout, type ParticipantSlot } from "./layout";
+import { getCell, isLongLayout, type Layout, type ParticipantSlot } from "./layout";
 import type { CsvRow } from "./table";
 
 const WINNER_SEPARATOR_PATTERN = /[,;/&+]| (?:and|y|e) /i;
@@ -32,9 +38,9 @@ interface ParticipantList {
 
 function getPlayer(row: CsvRow, slot: ParticipantSlot, context: ParticipantContext) {
   const { columns, playerName } = slot;
-  // In a player's own column, an empty cell means that they did not play.
   const presenceCell = getCell(row, columns.player ?? columns.score ?? columns.position);
-  if (isBlank(presenceCell)) return null;
+  // In a row for a whole match, a blank cell stands for someone who did not play.
+  if (!isLongLayout(context.layout) && isBlank(presenceCell)) return null;
   const name = playerName ?? presenceCell;
   const key = getPlayerKey(name, getCell(row, columns.playerId));
   const player = context.playersByKey.get(key) ?? {
@@ -50,9 +56,7 @@ function getPlayer(row: CsvRow, slot: ParticipantSlot, context: ParticipantConte
 /** The participants that `cell` names, or null when it names someone else. */
 function findNamedWinners(cell: string, participants: readonly Participant[]) {
   const findByName = (name: string) =>
-    participants.find(
-      ({ player }) => normalizeName(player.name) === normalizeName(cleanName(name)),
-    );
+    participants.find(({ player }) => getNameKey(player.name) === getNameKey(name));
   const winner = findByName(cell);
   if (winner) return [winner];
   const winners = cell.split(WINNER_SEPARATOR_PATTERN).map(findByName);
@@ -87,6 +91,7 @@ export function readParticipants({ rows }: RowGroup, context: ParticipantContext
       if (!player) continue;
       const positionCell = getCell(row, slot.columns.position);
       const scoreCell = getCell(row, slot.columns.score);
+      const teamCell = getCell(row, slot.columns.team);
       const rank = isBlank(positionCell) ? slot.position : parsePosition(positionCell);
       const score = isBlank(scoreCell) ? null : parseNumber(scoreCell, context.decimalMark);
       if (rank === null && !isBlank(positionCell)) {
@@ -95,7 +100,7 @@ export function readParticipants({ rows }: RowGroup, context: ParticipantContext
       if (score === null && !isBlank(scoreCell)) {
         list.invalidScores.push({ reason: "invalid_score", lineNumber, value: scoreCell });
       }
-      const team = normalizeName(getCell(row, slot.columns.team)) || null;
+      const team = teamCell === "" ? null : getNameKey(teamCell);
       const owner = { player, isWinner: false, rank: rank || null, score, team };
       list.participants.push(owner);
       winnerCells.push({ row, cell: getCell(row, slot.columns.winner), owner });

@@ -1,7 +1,6 @@
 import Papa from "papaparse";
 
 import { ImportError } from "../errors";
-import { cleanText } from "../text";
 import { unescapeFormula } from "./cells";
 import { isWrittenDate } from "./dates";
 import { getHeaderRole } from "./headers";
@@ -44,7 +43,7 @@ function appendRows(text: string, delimiter: string, lineNumber: number, rows: C
     step({ data, errors, meta }, parser) {
       isMisquoted ||= errors.length > 0;
       if (isMisquoted) return parser.abort();
-      const cells = data.map((cell) => unescapeFormula(cleanText(cell)));
+      const cells = data.map((cell) => unescapeFormula(cell.trim()));
       if (cells.some(Boolean)) rows.push({ lineNumber: rowStart.lineNumber, cells });
       rowStart = {
         index: meta.cursor,
@@ -98,7 +97,7 @@ function findHeader(text: string): { delimiter: string; row: CsvRow } {
 }
 
 export function parseCsvTable(sourceText: string): CsvTable {
-  const text = sourceText.replace(/\r\n?/g, "\n");
+  const text = sourceText.replace(/\r\n?/g, "\n").replaceAll("\0", "");
   const { delimiter, row: headerRow } = findHeader(text);
   const { rows, misquotedLineNumbers } = parseRows(text, delimiter);
   if (misquotedLineNumbers.length > MAX_MISQUOTED_LINE_COUNT) {
