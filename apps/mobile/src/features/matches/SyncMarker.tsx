@@ -1,6 +1,6 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
-import GitCompare from "lucide-react-native/icons/git-compare";
+import GitCompareArrows from "lucide-react-native/icons/git-compare-arrows";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,7 +11,7 @@ import { Text } from "@/ui/Text";
 
 const MARKERS = {
   pending: { icon: Clock, color: "textMuted" },
-  conflict: { icon: GitCompare, color: "accentText" },
+  conflict: { icon: GitCompareArrows, color: "accentText" },
   rejected: { icon: CircleAlert, color: "negative" },
 } as const;
 

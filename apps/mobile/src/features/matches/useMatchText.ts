@@ -1,4 +1,5 @@
 import type { GameFields, MatchFields, MatchResult } from "@palmares/api-schema";
+import type { ChampionshipRound } from "@palmares/core";
 import { useTranslation } from "react-i18next";
 
 import { usePlayerDirectory } from "@/features/members/playerDirectory";
@@ -32,6 +33,10 @@ export function sortByPosition(results: readonly MatchResult[]): MatchResult[] {
 
 export function getTeamLetter(teamIndex: number): string {
   return String.fromCharCode("A".charCodeAt(0) + teamIndex);
+}
+
+export function formatRound({ championship, round }: ChampionshipRound): string {
+  return `${championship.name} · ${round.name}`;
 }
 
 export function useMatchText(): MatchText {

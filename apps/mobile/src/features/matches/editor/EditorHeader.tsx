@@ -1,0 +1,82 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import { type ReactElement, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler, Platform, View } from "react-native";
+
+import { createThemedStyles, getSpace, MIN_TOUCH_SIZE } from "@/theme";
+import { Icon } from "@/ui/Icon";
+import { Column, Row } from "@/ui/Layout";
+import { Text } from "@/ui/Text";
+import { TopBar } from "@/ui/TopBar";
+import { Touchable } from "@/ui/Touchable";
+
+import { EDITOR_STEPS } from "./editorState";
+import type { MatchEditor } from "./useMatchEditor";
+
+interface EditorHeaderProps {
+  editor: MatchEditor;
+  onCancel(): void;
+}
+
+export function EditorHeader({ editor, onCancel }: EditorHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { step, setStep } = editor;
+  const stepIndex = EDITOR_STEPS.indexOf(step);
+  const previousStep = EDITOR_STEPS[stepIndex - 1];
+  const progress = t("matches.editor.step", {
+    step: stepIndex + 1,
+    stepCount: EDITOR_STEPS.length,
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== "android" || previousStep === undefined) return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      setStep(previousStep);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [previousStep, setStep]);
+
+  const progressText = (
+    <Text variant="label" color="textMuted" maxFontSizeMultiplier={1.3}>
+      {progress}
+    </Text>
+  );
+  return (
+    <Column style={styles.header}>
+      <TopBar backLabel={t("common.cancel")} hasBackIcon={false} onBack={onCancel}>
+        {previousStep === undefined ? (
+          <View style={styles.progress}>{progressText}</View>
+        ) : (
+          <Touchable
+            aria-label={t("matches.editor.previousStep")}
+            onPress={() => setStep(previousStep)}
+            style={styles.progress}
+          >
+            <Icon icon={ChevronLeft} />
+            {progressText}
+          </Touchable>
+        )}
+      </TopBar>
+      <Row gap={1} accessible role="progressbar" aria-label={progress}>
+        {EDITOR_STEPS.map((name, index) => (
+          <View key={name} style={[styles.segment, index <= stepIndex && styles.reached]} />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: { paddingBottom: getSpace(3) },
+  progress: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: getSpace(0.5),
+    paddingRight: getSpace(2.5),
+  },
+  segment: { flex: 1, height: 2, backgroundColor: colors.border },
+  reached: { backgroundColor: colors.accent },
+}));
