@@ -25,6 +25,7 @@ export interface PodiumEntry {
 
 const STEP_HEIGHTS = [92, 76, 66];
 const RISE_DELAY_MS = 90;
+const MAX_FULL_SIZE_NAME_LENGTH = 8;
 
 /** The first three of `entries`, which are in finishing order. The first stands in the middle. */
 export function Podium({ entries }: { entries: readonly PodiumEntry[] }): ReactElement {
@@ -57,7 +58,13 @@ function PodiumStep({ entry }: { entry: PodiumEntry }): ReactElement {
         ) : (
           <View style={styles.avatar}>{entry.renderAvatar(46)}</View>
         )}
-        <Text variant="itemTitle" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="itemTitle"
+          align="center"
+          numberOfLines={4}
+          maxFontSizeMultiplier={1.3}
+          style={entry.name.length > MAX_FULL_SIZE_NAME_LENGTH && styles.longName}
+        >
           {entry.name}
         </Text>
         <View style={[styles.step, step]}>
@@ -85,6 +92,7 @@ function PodiumStep({ entry }: { entry: PodiumEntry }): ReactElement {
 const styles = StyleSheet.create({
   column: { flex: 1, maxWidth: "34%" },
   content: { alignItems: "center" },
+  longName: { fontSize: 13, lineHeight: 17 },
   avatar: { marginBottom: getSpace(1.5) },
   step: {
     alignSelf: "stretch",
