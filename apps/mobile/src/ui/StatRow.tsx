@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
@@ -8,8 +8,12 @@ interface StatRowProps {
   stats: readonly { label: string; value: string }[];
 }
 
+const MIN_COLUMN_PERCENT = 28;
+
 /** A few figures side by side, each over its caption. */
 export function StatRow({ stats }: StatRowProps): ReactElement {
+  // Equal columns, three to a line, and fewer as the text grows.
+  const flexBasis = `${MIN_COLUMN_PERCENT * useWindowDimensions().fontScale}%` as const;
   return (
     <Row gap={2} align="flex-start" wrap>
       {stats.map(({ label, value }) => (
@@ -18,9 +22,11 @@ export function StatRow({ stats }: StatRowProps): ReactElement {
           accessible
           aria-label={`${label}: ${value}`}
           align="center"
-          style={styles.stat}
+          style={[styles.stat, { flexBasis }]}
         >
-          <Text variant="statValue">{value}</Text>
+          <Text variant="statValue" align="center">
+            {value}
+          </Text>
           <Text variant="caption" color="textMuted" align="center">
             {label}
           </Text>
@@ -31,5 +37,5 @@ export function StatRow({ stats }: StatRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stat: { flexGrow: 1, minWidth: "28%", maxWidth: "100%" },
+  stat: { flexGrow: 1, maxWidth: "100%" },
 });
