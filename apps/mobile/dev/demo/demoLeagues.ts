@@ -50,7 +50,7 @@ export const PLAYER_PROFILES: Record<string, { skill: number; attendance: number
 export const FRIDAY_CREW: DemoLeague = {
   name: "Friday Crew",
   description: "Every Friday at Marta's. Last place brings dessert.",
-  randomSeed: 8,
+  randomSeed: 58,
   owner: "Marta",
   otherMembers: ["Diego", "Priya"],
   guests: ["Tom", "Lucía", "Sam", "Noor"],
@@ -70,7 +70,7 @@ export const FRIDAY_CREW: DemoLeague = {
         { name: "Ancient world", game: "7 Wonders", nightsAgo: 12, isClosed: true },
         { name: "Red planet", game: "Terraforming Mars", nightsAgo: 10, isClosed: true },
         { name: "Tiles and towns", game: "Carcassonne", nightsAgo: 8, isClosed: true },
-        { name: "Grand final", game: "Wingspan", nightsAgo: 6, isClosed: true },
+        { name: "Grand final", game: "Catan", nightsAgo: 6, isClosed: true },
       ],
     },
     {

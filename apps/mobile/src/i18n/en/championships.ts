@@ -61,7 +61,7 @@ export const championships = {
     limit: "A championship has up to {{max}} rounds.",
   },
   draft: {
-    note: "No matches count yet. The table appears once the championship has started.",
+    note: "Rounds take matches once the championship has started.",
     member: "Waiting for the league's owner to start it.",
     start: "Start championship",
   },
@@ -86,8 +86,8 @@ export const championships = {
   },
   celebration: {
     roundWins: "Rounds won",
-    badge_one: "The title now shows on their profile, with its badge.",
-    badge_other: "The title now shows on their profiles, with its badge.",
+    badge_one: "Title and badge are now on their profile.",
+    badge_other: "Title and badge are now on their profiles.",
     open: "See the season",
     champions_one: "{{names}} takes the title",
     champions_other: "{{names}} share the title",

@@ -63,7 +63,7 @@ export const championships: Translation<"championships"> = {
     limit: "Un campeonato tiene como máximo {{max}} rondas.",
   },
   draft: {
-    note: "Todavía no admite partidas. La clasificación aparecerá cuando empiece el campeonato.",
+    note: "Las rondas admitirán partidas cuando empiece el campeonato.",
     member: "Falta que lo empiece quien organiza la liga.",
     start: "Empezar campeonato",
   },

@@ -25,7 +25,7 @@ export function RoundPointsGrid({ table }: { table: ChampionshipTable }): ReactE
   );
 
   function describeScore(score: RoundScore | null, index: number): string {
-    const round = rounds[index]?.round.name;
+    const round = rounds[index]?.round.name ?? "";
     if (score === null) return t("championships.grid.noScore", { round });
     const points = t("championships.points", { count: score.points });
     if (!score.isCounted) return t("championships.grid.droppedScore", { round, points });

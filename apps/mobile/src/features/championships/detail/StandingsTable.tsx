@@ -89,9 +89,10 @@ function TiebreakNotes({ standings }: Pick<StandingsTableProps, "standings">): R
   const { t } = useTranslation();
   const styles = useStyles();
   const getPlayer = usePlayerDirectory();
-  return standings.flatMap(({ playerId, tiebreak }, index) => {
+  return standings.flatMap(({ playerId, points, tiebreak }, index) => {
     const next = standings[index + 1];
-    if (tiebreak === null || !next) return [];
+    // After one large match, everyone outside the points table is level on zero.
+    if (tiebreak === null || !next || points === 0) return [];
     const names = { name: getPlayer(playerId).name, other: getPlayer(next.playerId).name };
     return (
       <Row key={playerId} gap={2.5} style={[styles.note, styles.divider]}>

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useFormatter } from "@/i18n/format";
-import { fonts } from "@/theme";
+import { fonts, getSpace } from "@/theme";
 import { Column, Row } from "@/ui/Layout";
 import { Section } from "@/ui/Section";
 import { Stepper } from "@/ui/Stepper";
@@ -31,7 +31,7 @@ export function PointsField({ control }: PointsFieldProps): ReactElement {
 
   return (
     <Section title={t("championships.form.points")} gap={3}>
-      <Row gap={2} wrap>
+      <Row wrap style={styles.positions}>
         {fields.map((field, index) => (
           <PositionPointsInput key={field.id} control={control} index={index} />
         ))}
@@ -91,7 +91,7 @@ function PositionPointsInput({
 }
 
 const styles = StyleSheet.create({
-  // Five columns and their gaps fit a 320-point screen.
-  position: { width: "17.6%" },
+  positions: { rowGap: getSpace(2), marginHorizontal: -getSpace(1) },
+  position: { width: "20%", paddingHorizontal: getSpace(1) },
   input: { paddingHorizontal: 0, textAlign: "center", fontFamily: fonts.display, fontSize: 18 },
 });

@@ -46,7 +46,7 @@ export function RoundsField({ form, checkRounds }: RoundsFieldProps): ReactEleme
   }
 
   return (
-    <Section title={t("championships.round.sectionTitle")} gap={1}>
+    <Section title={t("championships.round.sectionTitle")} gap={2}>
       {fields.map((field, index) => (
         <RoundField
           key={field.id}

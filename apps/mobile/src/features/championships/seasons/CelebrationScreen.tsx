@@ -40,8 +40,8 @@ export function CelebrationScreen({ season, onDone }: CelebrationScreenProps): R
 
   return (
     <Screen footer={<Button label={t("championships.celebration.open")} onPress={onDone} />}>
-      <Confetti />
       <Column gap={4} justify="center" style={styles.content}>
+        <Confetti />
         <Text variant="label" color="accentText" align="center">
           {season.name}
         </Text>
@@ -71,6 +71,6 @@ export function CelebrationScreen({ season, onDone }: CelebrationScreenProps): R
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingBottom: getSpace(8) },
   caption: { gap: getSpace(5) },
 });

@@ -7,13 +7,12 @@ import { medalColors } from "@/theme";
 const PIECE_COUNT = 26;
 const STAGGER_MS = 25;
 const FALL_DURATION_MS = 700;
-const HEIGHT_PERCENT = 22;
 
 // Multiples of two irrational numbers spread the pieces evenly with no visible pattern.
 const pieces = Array.from({ length: PIECE_COUNT }, (_, index) => ({
   position: {
     left: `${((index * 0.618) % 1) * 98}%`,
-    top: `${((index * 0.414) % 1) * HEIGHT_PERCENT}%`,
+    top: `${((index * 0.414) % 1) * 90}%`,
   } as const,
   shape: {
     backgroundColor: medalColors[index % medalColors.length],
@@ -21,7 +20,7 @@ const pieces = Array.from({ length: PIECE_COUNT }, (_, index) => ({
   },
 }));
 
-/** Falls into place over the top of its parent, and stays. */
+/** A band of confetti that falls into place and stays. */
 export function Confetti(): ReactElement {
   return (
     <View aria-hidden style={styles.area}>
@@ -39,7 +38,7 @@ export function Confetti(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  area: { ...StyleSheet.absoluteFill, pointerEvents: "none" },
+  area: { height: 96 },
   anchor: { position: "absolute" },
   piece: { width: 5, height: 11, borderRadius: 1, opacity: 0.7 },
 });
