@@ -1,6 +1,7 @@
 import type { User, VerifyResponse } from "@palmares/api-schema";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { unwrapResponse } from "@/api/client";
 import type { KeyValueStorage } from "@/services/types";
 import { readJson, writeJson } from "@/storage/json";
 import {
@@ -74,9 +75,19 @@ export class AccountManager {
     await this.services.tokenStore.clear();
   };
 
-  /** Erases the device's copy of an account that the server has deleted. */
-  eraseAccount = async (): Promise<void> => {
-    const { files, storage, engine } = this.getSession();
+  /** Deletes the account on the server, and then the device's copy of it. */
+  deleteAccount = async (): Promise<void> => {
+    const { api, files, storage, engine } = this.getSession();
+    // Matches in the outbox belong to the leagues, which outlive the account.
+    await engine.syncNow();
+    // A running engine would take the revoked token for an expired session.
+    engine.stop();
+    try {
+      await unwrapResponse(api.DELETE("/me"));
+    } catch (error) {
+      engine.start();
+      throw error;
+    }
     engine.close();
     for (const path of files.getPaths()) files.remove(path);
     storage.clearAll();

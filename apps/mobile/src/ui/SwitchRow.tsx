@@ -12,6 +12,12 @@ interface SwitchRowProps {
   onChange(value: boolean): void;
 }
 
+// react-native-web reads the second name while the switch is on.
+const THUMB_COLORS = {
+  thumbColor: themeColors.light.surface,
+  activeThumbColor: themeColors.light.surface,
+};
+
 export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactElement {
   const colors = useColors();
   return (
@@ -24,7 +30,7 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
           value={value}
           onValueChange={onChange}
           trackColor={{ false: medalColors[1], true: colors.accent }}
-          thumbColor={themeColors.light.surface}
+          {...THUMB_COLORS}
         />
       }
     />

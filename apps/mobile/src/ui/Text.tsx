@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import { type ColorName, textStyles, type TextVariant, useColors } from "@/theme";
 
@@ -24,8 +24,11 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / textStyle.fontSize)}
-      style={[textStyle, { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[styles.text, textStyle, { color: colors[color], textAlign: align }, style]}
       {...props}
     />
   );
 }
+
+// Text in a row wraps instead of pushing its siblings off the screen.
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });

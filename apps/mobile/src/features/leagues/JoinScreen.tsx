@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { useApi } from "@/api";
 import { joinLeague } from "@/api/leagues";
+import { useServices } from "@/services/context";
 import { useAccount, useGetLeagueView } from "@/sync";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
@@ -70,6 +71,7 @@ function JoinForm({
   const { t } = useTranslation();
   const router = useRouter();
   const api = useApi();
+  const { notifications } = useServices();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const getLeagueView = useGetLeagueView();
@@ -78,6 +80,8 @@ function JoinForm({
   const isComplete = code.length === JOIN_CODE_LENGTH;
 
   function openLeague({ leagueId }: { leagueId: string }): void {
+    // Joining is when other people's news starts to matter, so the system prompt makes sense here.
+    void notifications.requestPermission();
     const league = getLeagueView(leagueId);
     if (!league) {
       showToast(t("leagues.join.joined"));

@@ -7,8 +7,7 @@ import UserCheck from "lucide-react-native/icons/user-check";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { unwrapResponse, useApi } from "@/api";
-import { useAccountActions, useLeagues, useSyncActions, useSyncStatus } from "@/sync";
+import { useAccountActions, useLeagues, useSyncStatus } from "@/sync";
 import { ConfirmDialog } from "@/ui/ConfirmDialog";
 import { MenuRow } from "@/ui/MenuRow";
 import { MenuSheet } from "@/ui/MenuSheet";
@@ -19,23 +18,14 @@ import { useErrorMessage } from "../navigation/useErrorMessage";
 export function AccountSection(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const api = useApi();
-  const { signOut, eraseAccount } = useAccountActions();
-  const { syncNow } = useSyncActions();
+  const { signOut, deleteAccount } = useAccountActions();
   const { pendingCount, rejectedCount } = useSyncStatus();
   const getErrorMessage = useErrorMessage();
   const leagues = useLeagues().filter((league) => !league.readOnlyReason);
   const [openSheet, setOpenSheet] = useState<"claim" | "signOut" | "delete" | null>(null);
   const unsyncedCount = pendingCount + rejectedCount;
 
-  const deletion = useMutation({
-    async mutationFn() {
-      // Matches that are still in the outbox belong to the leagues, which outlive the account.
-      await syncNow();
-      await unwrapResponse(api.DELETE("/me"));
-      await eraseAccount();
-    },
-  });
+  const deletion = useMutation({ mutationFn: deleteAccount });
 
   function closeSheet(): void {
     setOpenSheet(null);

@@ -19,7 +19,6 @@ export const auth = {
     title: "Check your email",
     message: "We sent a code to {{email}}. It works for 10 minutes.",
     label: "6-digit code",
-    incomplete: "Enter all 6 digits.",
     submit: "Sign in",
     resend: "Send a new code",
     resent: "A new code is on its way.",

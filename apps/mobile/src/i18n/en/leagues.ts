@@ -80,7 +80,6 @@ export const leagues = {
   join: {
     title: "Join a league",
     message: "Enter the 6-character code from someone in the league.",
-    incomplete: "The code has 6 letters and digits.",
     submit: "Join league",
     signInTitle: "You are invited",
     signInMessage: "Sign in first, so that the league knows who you are.",

@@ -21,7 +21,6 @@ export const members = {
     addAnother: "No, add another",
   },
   viewProfile: "View profile",
-  optionsFor: "Options for {{name}}",
   rename: "Rename",
   archive: "Archive",
   archiveDescription: "Keeps their results, but takes them off the ranking",

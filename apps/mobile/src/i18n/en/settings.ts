@@ -8,7 +8,6 @@ export const settings = {
     camera: "Take a photo",
     library: "Choose from library",
     remove: "Remove photo",
-    saving: "Saving…",
     denied:
       "Palmarés needs permission to use your camera or photos. Allow it in your phone's settings.",
   },

@@ -21,7 +21,6 @@ export const auth: Translation<"auth"> = {
     title: "Revisa tu correo",
     message: "Hemos enviado un código a {{email}}. Es válido durante 10 minutos.",
     label: "Código de 6 cifras",
-    incomplete: "Escribe las 6 cifras.",
     submit: "Entrar",
     resend: "Enviar otro código",
     resent: "Te hemos enviado otro código.",

@@ -82,7 +82,6 @@ export const leagues: Translation<"leagues"> = {
   join: {
     title: "Únete a una liga",
     message: "Escribe el código de 6 caracteres que te haya dado alguien de la liga.",
-    incomplete: "El código tiene 6 letras y cifras.",
     submit: "Unirme a la liga",
     signInTitle: "Te han invitado",
     signInMessage: "Inicia sesión primero para que la liga sepa quién eres.",

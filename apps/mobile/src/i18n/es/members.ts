@@ -23,7 +23,6 @@ export const members: Translation<"members"> = {
     addAnother: "No, añadir otra",
   },
   viewProfile: "Ver perfil",
-  optionsFor: "Opciones de {{name}}",
   rename: "Cambiar nombre",
   archive: "Archivar",
   archiveDescription: "Conserva sus resultados, pero sale de la clasificación",

@@ -11,7 +11,6 @@ export const settings: Translation<"settings"> = {
     camera: "Hacer una foto",
     library: "Elegir de la galería",
     remove: "Quitar foto",
-    saving: "Guardando…",
     denied:
       "Palmarés necesita permiso para usar la cámara o tus fotos. Concédelo en los ajustes del teléfono.",
   },

@@ -1,0 +1,71 @@
+import { pullLeague } from "../apps/mobile/dev/demo/apiClient";
+import { expect, restoreSession, test } from "./support/fixtures";
+import { seedSmallLeague, type SmallLeague } from "./support/smallLeague";
+
+let league: SmallLeague;
+
+test.beforeEach(async ({ page }) => {
+  league = await seedSmallLeague();
+  await restoreSession(page, league.marta);
+  await page.goto(`/league/${league.leagueId}/members`);
+});
+
+async function mergeTomInto(page, targetName) {
+  await page.getByRole("button", { name: /^Tom/ }).click();
+  await page.getByRole("button", { name: /Merge with another player/ }).click();
+  await page.getByRole("dialog").getByRole("button", { name: targetName }).click();
+  await page.getByRole("button", { name: "Merge", exact: true }).click();
+}
+
+test("a merged guest's matches count for the member", async ({ page }) => {
+  await mergeTomInto(page, "Diego");
+
+  await expect(page.getByRole("button", { name: "Diego 1 match" })).toBeVisible();
+});
+
+test("undoing a merge gives the guest their matches back", async ({ page }) => {
+  await mergeTomInto(page, "Diego");
+
+  await page.getByRole("button", { name: "Tom Counts as Diego" }).click();
+  await page.getByRole("button", { name: "Undo merge" }).click();
+  await expect(page.getByText("Make Tom a separate guest again?")).toBeVisible();
+  await page.getByRole("button", { name: "Undo merge" }).click();
+
+  await expect(page.getByRole("button", { name: "Tom 1 match" })).toBeVisible();
+});
+
+test("a merge of two opponents is refused, naming their match", async ({ page }) => {
+  await mergeTomInto(page, "Marta");
+
+  await expect(page.getByRole("alert")).toContainText("They both played Azul on");
+});
+
+test("a merge while offline asks for a connection", async ({ page }) => {
+  await expect(page.getByRole("button", { name: /^Tom/ })).toBeVisible();
+  await page.context().setOffline(true);
+
+  await mergeTomInto(page, "Diego");
+
+  await expect(page.getByRole("alert")).toContainText("No connection");
+});
+
+test("removing a member archives them and replaces the join code", async ({ page }) => {
+  await page.getByRole("button", { name: /^Diego/ }).click();
+  await page.getByRole("button", { name: "Remove from league" }).click();
+  await expect(page.getByText("Remove Diego?")).toBeVisible();
+  await page.getByRole("button", { name: "Remove from league" }).click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+
+  await expect(page.getByRole("heading", { name: "Archived · 1" })).toBeVisible();
+  const { joinCode } = (await pullLeague(league.marta, league.leagueId)).league;
+  expect(joinCode).not.toBe(league.joinCode);
+});
+
+test("ownership passes to another member", async ({ page }) => {
+  await page.getByRole("button", { name: /^Diego/ }).click();
+  await page.getByRole("button", { name: "Make owner" }).click();
+  await expect(page.getByText("Make Diego the owner?")).toBeVisible();
+  await page.getByRole("button", { name: "Make owner" }).click();
+
+  await expect(page.getByRole("button", { name: /^Diego Owner/ })).toBeVisible();
+});
