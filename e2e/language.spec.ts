@@ -3,9 +3,9 @@ import { randomUUID } from "node:crypto";
 import { en } from "@/i18n/en";
 import { es } from "@/i18n/es";
 
-import { seedDemoLeague } from "../apps/mobile/dev/demo/seedDemoLeague";
 import { expect, restoreSession, test } from "./support/fixtures";
 import { API_URL } from "./support/settings";
+import { seedDemoLeague } from "../apps/mobile/dev/demo/seedDemoLeague";
 
 function listTexts(section) {
   return Object.values(section).flatMap((value) =>

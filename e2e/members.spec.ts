@@ -1,6 +1,6 @@
-import { pullLeague } from "../apps/mobile/dev/demo/apiClient";
 import { expect, restoreSession, test } from "./support/fixtures";
 import { seedSmallLeague, type SmallLeague } from "./support/smallLeague";
+import { pullLeague } from "../apps/mobile/dev/demo/apiClient";
 
 let league: SmallLeague;
 
