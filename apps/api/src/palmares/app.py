@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -25,6 +26,10 @@ from palmares.services import Services
 from palmares.settings import Settings
 from palmares.sync.router import router as sync_router
 
+# A pull page allocates some 100,000 objects. At the default of 700, the cycle collector takes
+# half of the pull's time.
+GC_ALLOCATION_THRESHOLD = 50_000
+
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
     database = Database(settings)
@@ -33,6 +38,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
 
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         async with event_listener.run(), run_scheduler(database, media_storage):
             yield
         await database.engine.dispose()

@@ -222,6 +222,26 @@ async def test_removing_a_round_unlinks_its_deleted_matches(owner, league, seaso
     assert (await owner.pull_record("matches", save["record"]["id"]))["roundId"] is None
 
 
+async def test_a_championship_is_deleted_only_while_it_has_no_matches(owner, league, season):
+    save = season.build_match_save()
+    await owner.apply(save)
+
+    outcomes = await owner.push_for_outcomes(
+        season.build_change("championship.delete"),
+        league.build_change("match.delete", matchId=save["record"]["id"]),
+        season.build_change("championship.delete"),
+    )
+
+    assert outcomes == ["round_has_matches", "applied", "applied"]
+    assert (await season.pull())["deletedAt"] is not None
+
+
+async def test_a_championship_starts_once(owner, season):
+    outcomes = await owner.push_for_outcomes(season.build_change("championship.start"))
+
+    assert outcomes == ["championship_not_draft"]
+
+
 async def test_invalid_rounds_are_rejected(owner, league, season):
     repeated_round = build_round(0)
     round_lists = [

@@ -95,8 +95,10 @@ def read_rows(lines: Iterator[str]) -> Iterator[tuple[int, dict[str, str]]]:
 def parse_entry(row: dict[str, str]) -> CatalogueEntry:
     catalogue_id = parse_integer(row, "id", 0, MAX_INTEGER)
     name = parse_text(row, "name", MAX_NAME_LENGTH)
-    if catalogue_id is None or name is None:
-        raise ValueError("id must be positive and name must not be empty")
+    if catalogue_id is None:
+        raise ValueError("id must not be empty or 0")
+    if name is None:
+        raise ValueError("name must not be empty")
     return CatalogueEntry(
         catalogue_id=catalogue_id,
         name=name,
@@ -117,7 +119,7 @@ def parse_alternate_names(text: str) -> list[str]:
 
 
 def parse_text(row: dict[str, str], column: str, max_length: int) -> str | None:
-    text = row.get(column, "")
+    text = " ".join(row.get(column, "").split())
     validate_text(column, text, max_length)
     return text or None
 
@@ -132,7 +134,7 @@ def parse_integer(row: dict[str, str], column: str, minimum: int, maximum: int) 
     text = row.get(column)
     if not text:
         return None
-    match = INTEGER.fullmatch(text)
+    match = INTEGER.fullmatch(text.replace("\N{MINUS SIGN}", "-"))
     value = int(GROUP_SEPARATOR.sub("", match["digits"])) if match else None
     if value is None or not minimum <= value <= maximum:
         raise ValueError(f"{column} must be an integer from {minimum} to {maximum}, got {text!r}")

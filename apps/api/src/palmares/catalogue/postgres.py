@@ -1,3 +1,4 @@
+from pydantic import TypeAdapter
 from sqlalchemy import select, text
 
 from palmares.catalogue.interface import MAX_RESULT_COUNT
@@ -5,8 +6,10 @@ from palmares.catalogue.models import CatalogueAttributionModel
 from palmares.catalogue.normalization import get_search_terms, get_title_key
 from palmares.catalogue.schemas import CatalogueGame
 from palmares.database import Database
+from palmares.rows import read_rows
 
-POPULAR_GAME_COUNT = 2500
+POPULAR_GAME_COUNT = 3000
+GAME_LIST_ADAPTER = TypeAdapter(list[CatalogueGame])
 
 # A trigram lookup is slow for a common term, and a scan by popularity for a rare one. The planner
 # cannot tell them apart, so the query fixes the order: scan the most popular games, and use the
@@ -45,8 +48,8 @@ class PostgresGameCatalogue:
         pattern = "%".join(["", *terms, ""]) if terms else None
         parameters = {"key": get_title_key(query), "pattern": pattern}
         async with database.autocommit_engine.connect() as connection:
-            rows = await connection.execute(SEARCH_GAMES, parameters)
-        return [CatalogueGame(**row) for row in rows.mappings()]
+            rows = await read_rows(connection, SEARCH_GAMES, parameters)
+        return GAME_LIST_ADAPTER.validate_python(rows)
 
     async def get_attribution(self, database: Database) -> str | None:
         async with database.autocommit_engine.connect() as connection:

@@ -7,7 +7,7 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from palmares.championships.models import FinalStandingModel, RoundModel
-from palmares.championships.schemas import Championship, ChampionshipFields
+from palmares.championships.schemas import Championship, ChampionshipFields, RoundFields
 from palmares.errors import ApiError, ErrorCode
 from palmares.leagues.service import require_owner
 from palmares.matches.models import MatchModel
@@ -53,19 +53,20 @@ async def save_championship(context: ChangeContext, change: ChampionshipSaveChan
     stored = await context.find_record(CHAMPIONSHIPS, championship.id)
     if stored is None:
         await context.insert_record(CHAMPIONSHIPS, change, values)
-        await upsert_rounds(context, championship)
+        await replace_rounds(context, championship)
         return APPLIED
     require_unfinished(stored)
     if not is_superseded(change, stored):
-        await replace_rounds(context, stored, championship)
+        await release_matches(context, stored, championship.rounds)
+        await replace_rounds(context, championship)
     return await context.overwrite_record(CHAMPIONSHIPS, change, stored, values)
 
 
-async def replace_rounds(
-    context: ChangeContext, stored: Championship, championship: ChampionshipFields
+async def release_matches(
+    context: ChangeContext, stored: Championship, kept_rounds: list[RoundFields]
 ) -> None:
-    """Write the new rounds, unless one of them would no longer take a match that it holds."""
-    rounds_by_id = {round_.id: round_ for round_ in championship.rounds}
+    """Unlink the deleted matches that `kept_rounds` would not take. Any other is a rejection."""
+    rounds_by_id = {round_.id: round_ for round_ in kept_rounds}
     stored_round_ids = {round_.id for round_ in stored.rounds}
     matches = await context.connection.execute(
         select(MatchModel.id, MatchModel.round_id, MatchModel.game_id, MatchModel.deleted_at).where(
@@ -85,14 +86,16 @@ async def replace_rounds(
         .where(MatchModel.id.in_(unlinked_match_ids))
         .values(round_id=None, version=context.version)
     )
+
+
+async def replace_rounds(context: ChangeContext, championship: ChampionshipFields) -> None:
+    """Delete, insert and update rounds to match `championship`. A kept round keeps its status."""
     await context.connection.execute(
-        delete(RoundModel).where(RoundModel.id.in_(stored_round_ids - rounds_by_id.keys()))
+        delete(RoundModel).where(
+            RoundModel.championship_id == championship.id,
+            RoundModel.id.not_in([round_.id for round_ in championship.rounds]),
+        )
     )
-    await upsert_rounds(context, championship)
-
-
-async def upsert_rounds(context: ChangeContext, championship: ChampionshipFields) -> None:
-    """Insert or update the rounds. An existing round keeps its status."""
     parent_ids = {"league_id": context.league.id, "championship_id": championship.id}
     statement = insert(RoundModel).values(
         [round_.model_dump() | parent_ids for round_ in championship.rounds]
@@ -115,6 +118,7 @@ async def set_championship_status(
     championship = await context.require_record(CHAMPIONSHIPS, change.championship_id)
     require_unfinished(championship)
     if change.type == "championship.delete":
+        await release_matches(context, championship, kept_rounds=[])
         deleted_at = championship.deleted_at or datetime.now(UTC)
         await context.update_record(CHAMPIONSHIPS, championship.id, {"deleted_at": deleted_at})
     elif championship.status == "draft" and championship.deleted_at is None:

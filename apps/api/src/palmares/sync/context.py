@@ -10,9 +10,10 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from palmares.errors import ApiError, ErrorCode
 from palmares.leagues.models import LeagueModel
+from palmares.rows import Values
 from palmares.schemas import SyncedRecord
 from palmares.sync.changes import BaseChange
-from palmares.sync.tables import Record, RecordTable, Values
+from palmares.sync.tables import Record, RecordTable
 
 
 @dataclass(frozen=True)

@@ -19,20 +19,12 @@ from palmares.matches.schemas import Game, Match
 from palmares.media.models import PhotoModel
 from palmares.media.schemas import Photo
 from palmares.models import SyncedModel
+from palmares.rows import Values, read_rows
 from palmares.schemas import SyncedRecord
 
 Record = TypeVar("Record", bound=SyncedRecord)
-Values = dict[str, Any]
 
 IDS_PARAMETER = any_(bindparam("ids", type_=ARRAY(Uuid)))
-
-
-async def read_rows(
-    connection: AsyncConnection, statement: Select[Any], parameters: Values
-) -> list[Values]:
-    result = await connection.execute(statement, parameters)
-    names = tuple(result.keys())
-    return [dict(zip(names, row, strict=True)) for row in result.all()]
 
 
 class ChildTable:
