@@ -12,8 +12,8 @@ export const APP_URL = process.env.E2E_APP_URL ?? `http://localhost:${EXPORTED_A
 export const RUN_DIRECTORY = path.join(ROOT_DIRECTORY, "test-results", String(API_PORT));
 
 /** A database of this run's own, on the server that `DATABASE_URL` names. */
-export function getDatabaseUrl(): string {
+export function getDatabaseUrl(port = API_PORT): string {
   const url = new URL(process.env.DATABASE_URL ?? "postgresql:///palmares_dev");
-  url.pathname = `/palmares_e2e_${API_PORT}`;
+  url.pathname = `/palmares_e2e_${port}`;
   return url.toString();
 }
