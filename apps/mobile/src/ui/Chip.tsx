@@ -82,10 +82,12 @@ export function ChipGroup<Value extends string | number>({
 
 const useStyles = createThemedStyles((colors) => ({
   chip: {
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "center",
     gap: getSpace(1.5),
     paddingHorizontal: getSpace(3.5),
     paddingVertical: getSpace(1),
