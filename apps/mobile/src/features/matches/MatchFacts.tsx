@@ -19,6 +19,8 @@ import { Touchable } from "@/ui/Touchable";
 import { SyncMarker } from "./SyncMarker";
 import { formatRound, useMatchText } from "./useMatchText";
 
+const MAX_LARGE_TITLE_LENGTH = 14;
+
 /** The game, the time and the round, with links to the game and the championship. */
 export function MatchHeading({ match }: { match: DeviceMatch }): ReactElement {
   const router = useRouter();
@@ -38,7 +40,11 @@ export function MatchHeading({ match }: { match: DeviceMatch }): ReactElement {
         <Row gap={3}>
           <GameTile game={game} size={64} />
           <Column gap={0.5} fill>
-            <Text variant="screenTitle">{game.name}</Text>
+            <Text
+              variant={game.name.length > MAX_LARGE_TITLE_LENGTH ? "sheetTitle" : "screenTitle"}
+            >
+              {game.name}
+            </Text>
             <Text variant="caption" color="textMuted">
               {facts.filter(Boolean).join(" · ")}
             </Text>

@@ -6,7 +6,6 @@ import {
   MAX_DURATION_MIN,
   MAX_NOTE_LENGTH,
 } from "@palmares/core";
-import Check from "lucide-react-native/icons/check";
 import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -19,13 +18,13 @@ import { useServices } from "@/services/context";
 import { Button } from "@/ui/Button";
 import { Chip } from "@/ui/Chip";
 import { FormTextField } from "@/ui/FormTextField";
-import { Icon } from "@/ui/Icon";
 import { Column, Row } from "@/ui/Layout";
 import { ListRow } from "@/ui/ListRow";
 import { Sheet } from "@/ui/Sheet";
 import { TextField } from "@/ui/TextField";
 
 import { formatRound } from "../useMatchText";
+import { CheckMark } from "./CheckMark";
 import { durationSchema, getUtcOffsetMin } from "./editorState";
 import type { MatchEditor } from "./useMatchEditor";
 
@@ -172,7 +171,7 @@ export function RoundSheet(props: SheetProps): ReactElement {
           <ListRow
             key={roundId ?? "none"}
             title={label}
-            trailing={roundId === editor.draft.roundId && <Icon icon={Check} />}
+            trailing={<CheckMark isChecked={roundId === editor.draft.roundId} />}
             isChecked={roundId === editor.draft.roundId}
             onPress={() => applyAndClose(props, { roundId })}
           />

@@ -1,9 +1,11 @@
 import { type MatchDraft, setFormat, setLowestScoreBest } from "@palmares/core";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/ui/Chip";
+import { ConfirmDialog } from "@/ui/ConfirmDialog";
 import { Row } from "@/ui/Layout";
+import { runAfterSheetCloses } from "@/ui/Sheet";
 
 import type { MatchEditor } from "./useMatchEditor";
 
@@ -14,13 +16,24 @@ interface FormatChipsProps {
 
 export function FormatChips({ editor, onSelectTeams }: FormatChipsProps): ReactElement {
   const { t } = useTranslation();
-  const { game, format, isRated } = editor.draft;
+  const [pendingFormat, setPendingFormat] = useState<MatchDraft["format"] | null>(null);
+  const { game, format, isRated, participants } = editor.draft;
   const isCooperative = format === "cooperative";
+
+  function changeFormat(nextFormat: MatchDraft["format"]): void {
+    editor.updateDraft((draft) => setFormat(draft, nextFormat));
+    if (nextFormat === "teams") onSelectTeams();
+  }
 
   function toggleFormat(selectedFormat: MatchDraft["format"]): void {
     const nextFormat = selectedFormat === format ? "individual" : selectedFormat;
-    editor.updateDraft((draft) => setFormat(draft, nextFormat));
-    if (nextFormat === "teams") onSelectTeams();
+    if (participants.some(({ scoreText }) => scoreText !== "")) setPendingFormat(nextFormat);
+    else changeFormat(nextFormat);
+  }
+
+  function confirmFormat(): void {
+    setPendingFormat(null);
+    if (pendingFormat !== null) runAfterSheetCloses(() => changeFormat(pendingFormat));
   }
 
   return (
@@ -51,6 +64,15 @@ export function FormatChips({ editor, onSelectTeams }: FormatChipsProps): ReactE
         isSelected={!isRated || isCooperative}
         isDisabled={isCooperative}
         onPress={() => editor.updateDraft((draft) => ({ ...draft, isRated: !draft.isRated }))}
+      />
+      <ConfirmDialog
+        isOpen={pendingFormat !== null}
+        title={t("matches.editor.clearScoresTitle")}
+        message={t("matches.editor.clearScoresMessage")}
+        confirmLabel={t("matches.editor.clearScores")}
+        isDestructive
+        onConfirm={confirmFormat}
+        onCancel={() => setPendingFormat(null)}
       />
     </Row>
   );

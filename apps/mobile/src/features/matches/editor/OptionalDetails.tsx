@@ -28,9 +28,14 @@ const SHEETS = { time: TimeSheet, duration: DurationSheet, note: NoteSheet, roun
 interface OptionalDetailsProps {
   editor: MatchEditor;
   photoPicker: PhotoPicker;
+  onOpenSheet(): void;
 }
 
-export function OptionalDetails({ editor, photoPicker }: OptionalDetailsProps): ReactElement {
+export function OptionalDetails({
+  editor,
+  photoPicker,
+  onOpenSheet,
+}: OptionalDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatTime, formatDuration } = useFormatter();
   const { getTime } = useServices();
@@ -50,6 +55,12 @@ export function OptionalDetails({ editor, photoPicker }: OptionalDetailsProps): 
   }));
   const OpenSheet = sheetName && SHEETS[sheetName];
 
+  function openSheet(name: keyof typeof SHEETS | "photos"): void {
+    onOpenSheet();
+    if (name === "photos") photoPicker.openPicker();
+    else setSheetName(name);
+  }
+
   function describeTime(playedTime: NonNullable<MatchDraft["time"]>): string {
     const day = getMatchDay(playedTime);
     const isToday = day === getLocalDay(new Date(getTime()));
@@ -64,13 +75,13 @@ export function OptionalDetails({ editor, photoPicker }: OptionalDetailsProps): 
           icon={Calendar}
           label={time ? describeTime(time) : t("matches.editor.now")}
           isSelected={time !== null}
-          onPress={() => setSheetName("time")}
+          onPress={() => openSheet("time")}
         />
         <Chip
           icon={Timer}
           label={durationMin === null ? t("matches.editor.duration") : formatDuration(durationMin)}
           isSelected={durationMin !== null}
-          onPress={() => setSheetName("duration")}
+          onPress={() => openSheet("duration")}
         />
         {/* A saved match's photos are changed on its own screen, where each change applies at once. */}
         {editor.original === null && (
@@ -81,21 +92,21 @@ export function OptionalDetails({ editor, photoPicker }: OptionalDetailsProps): 
             }
             isSelected={photos.length > 0}
             isDisabled={!photoPicker.canAddPhotos}
-            onPress={photoPicker.openPicker}
+            onPress={() => openSheet("photos")}
           />
         )}
         <Chip
           icon={Pencil}
           label={t("matches.editor.note")}
           isSelected={Boolean(note)}
-          onPress={() => setSheetName("note")}
+          onPress={() => openSheet("note")}
         />
         {hasRounds && (
           <Chip
             icon={Trophy}
             label={round ? formatRound(round) : t("matches.editor.round")}
             isSelected={roundId !== null}
-            onPress={() => setSheetName("round")}
+            onPress={() => openSheet("round")}
           />
         )}
       </Row>

@@ -7,8 +7,6 @@ import {
   normalizeName,
   removeParticipant,
 } from "@palmares/core";
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,13 +18,13 @@ import { usePlayerDirectory } from "@/features/members/playerDirectory";
 import { useServices } from "@/services/context";
 import { Button } from "@/ui/Button";
 import { ButtonRow } from "@/ui/ButtonRow";
-import { Icon } from "@/ui/Icon";
 import { Column } from "@/ui/Layout";
 import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { TextField } from "@/ui/TextField";
 
+import { CheckMark } from "./CheckMark";
 import { StepHeading, type StepProps } from "./StepHeading";
 
 const SEARCH_THRESHOLD = 14;
@@ -122,13 +120,7 @@ export function PlayersStep({ editor, header }: StepProps): ReactElement {
               subtitle={describePlayer(playerId)}
               accessibilityLabel={getPlayer(playerId).name}
               leading={<PlayerAvatar playerId={playerId} />}
-              trailing={
-                <Icon
-                  icon={isSelected ? CircleCheck : Circle}
-                  size={26}
-                  color={isSelected ? "accentText" : "textMuted"}
-                />
-              }
+              trailing={<CheckMark isChecked={isSelected} />}
               isChecked={isSelected}
               isDisabled={isFull && !isSelected}
               onPress={() => togglePlayer(playerId)}

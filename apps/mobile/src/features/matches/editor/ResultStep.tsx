@@ -118,7 +118,7 @@ export function ResultStep({
           )}
         </Column>
       </Column>
-      <OptionalDetails editor={editor} photoPicker={photoPicker} />
+      <OptionalDetails editor={editor} photoPicker={photoPicker} onOpenSheet={closeScoreEntry} />
       {isChoosingTeams && <TeamsSheet editor={editor} onClose={() => setIsChoosingTeams(false)} />}
       {duplicateDialog}
     </Screen>

@@ -16,7 +16,7 @@ import {
 
 export interface MatchEditor extends EditorState {
   isDirty: boolean;
-  /** Whether the state was left by an earlier run of the app. */
+  /** Whether this step is as an earlier run of the app left it. */
   isRestored: boolean;
   setStep(step: EditorStep): void;
   updateDraft(update: (draft: MatchDraft) => MatchDraft): void;
@@ -67,7 +67,10 @@ export function useMatchEditor(params: LogMatchParams): MatchEditor {
     ...state,
     isDirty,
     isRestored: restoredState !== undefined,
-    setStep: (step) => setState((current) => ({ ...current, step })),
+    setStep(step) {
+      setRestoredState(undefined);
+      setState((current) => ({ ...current, step }));
+    },
     updateDraft: (update) => setState((current) => ({ ...current, draft: update(current.draft) })),
     async addPhotos(images) {
       const photos = await storePhotos(images);

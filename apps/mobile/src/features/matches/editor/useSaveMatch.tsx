@@ -98,7 +98,7 @@ export function useSaveMatch(editor: MatchEditor, onSaved: () => void): MatchSav
       isOpen
       title={t("matches.editor.duplicateTitle")}
       message={t("matches.editor.duplicateMessage", {
-        game: draft.game?.name,
+        game: draft.game?.name ?? "",
         time: formatTime(warning.duplicate.playedAt, warning.duplicate.utcOffsetMin),
       })}
       confirmLabel={t("matches.editor.duplicateConfirm")}
