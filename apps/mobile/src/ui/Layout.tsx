@@ -21,7 +21,8 @@ export function Column({
   ...props
 }: LayoutProps): ReactElement {
   const layout: ViewStyle = {
-    gap: getSpace(gap),
+    // Left unset at 0, so that a `columnGap` or `rowGap` in `style` applies on every platform.
+    gap: gap === 0 ? undefined : getSpace(gap),
     alignItems: align,
     justifyContent: justify,
     flex: fill ? 1 : undefined,
