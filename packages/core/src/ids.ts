@@ -1,5 +1,6 @@
 import type { Game } from "@palmares/api-schema";
 import { v5 as createUuidV5 } from "uuid";
+
 import { normalizeName } from "./names";
 
 export const CUSTOM_CATALOGUE_ID = 0;

@@ -1,4 +1,5 @@
 import type { Match } from "@palmares/api-schema";
+
 import { compareStrings } from "./names";
 
 type MatchOrder = Pick<Match, "playedAt" | "createdAt" | "id">;

@@ -1,4 +1,5 @@
 import type { ErrorCode, MatchFields } from "@palmares/api-schema";
+
 import {
   MAX_CLOCK_ERROR_MS,
   MAX_DURATION_MIN,

@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+
 import { calculateExpectedScore, assignRatingsAfter } from "../src/ratings/elo";
 
 function calculateDeltas(positions: number[], ratings: number[] = [], teamIndexes: number[] = []) {

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+
 import { getGameSummary, getPlayedGameIds } from "../src";
 import { buildGame, buildMatch, replayMatches } from "./support";
 

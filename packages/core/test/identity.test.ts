@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+
 import { getGameId, getImportedId, isActiveMember, normalizeName } from "../src";
 import { buildPlayer, LEAGUE_ID, OWNER_USER_ID } from "./support";
 

@@ -1,5 +1,6 @@
 import type { MatchFields } from "@palmares/api-schema";
 import { describe, expect, test } from "vitest";
+
 import validationCases from "../../../apps/api/tests/fixtures/match_validation_cases.json";
 import { compareMatches, getMatchDay, renumberPositions, validateMatch } from "../src";
 import { buildMatch, generateLeague } from "./support";

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+
 import { getPlayerProfile } from "../src";
 import { buildMatch, replayMatches } from "./support";
 

@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+
 import { getPlayerResults, getRating, updateReplay, type LeagueReplay } from "../src";
 import { buildMatch, buildPlayer, replayMatches } from "./support";
 

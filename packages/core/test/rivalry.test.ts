@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+
 import { getRivalry } from "../src";
 import { buildMatch, buildPlayer, replayMatches } from "./support";
 

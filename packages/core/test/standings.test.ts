@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+
 import { getStandings } from "../src";
 import { buildMatch, buildPlayer, replayMatches } from "./support";
 

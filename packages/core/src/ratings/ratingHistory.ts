@@ -1,4 +1,5 @@
 import type { Match } from "@palmares/api-schema";
+
 import { resolvePlayerId, type MergedIds } from "../players";
 import { assignRatingsAfter, INITIAL_RATING } from "./elo";
 import type { MatchOutcome, PlayerResult, RatingHistory } from "./types";

@@ -1,4 +1,5 @@
 import type { Match } from "@palmares/api-schema";
+
 import { compareMatches } from "../matches";
 import { getMergedIds, resolvePlayerId, type MergedIds } from "../players";
 import type { LeagueRecords } from "../records";

@@ -1,4 +1,5 @@
 import type { Game, Match, Player } from "@palmares/api-schema";
+
 import type { MergedIds } from "../players";
 import type { LeagueRecords } from "../records";
 

@@ -1,10 +1,10 @@
 import { compareStrings } from "../names";
 import { resolvePlayerId } from "../players";
+import { advanceStreak } from "./tally";
+import { getTitles } from "./titles";
 import { areOpponents } from "../ratings/elo";
 import { getPlayerResults } from "../ratings/replay";
 import type { LeagueReplay, PlayerResult } from "../ratings/types";
-import { advanceStreak } from "./tally";
-import { getTitles } from "./titles";
 
 export const BADGE_CODES = [
   "first_match",

@@ -1,5 +1,5 @@
-import type { LeagueReplay, MatchOutcome, PlayerResult } from "../ratings/types";
 import { groupByGame } from "./tally";
+import type { LeagueReplay, MatchOutcome, PlayerResult } from "../ratings/types";
 
 export type ScoredResult = PlayerResult & { score: number };
 

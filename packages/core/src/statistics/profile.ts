@@ -1,13 +1,14 @@
 import type { Championship } from "@palmares/api-schema";
+
 import { resolvePlayerId } from "../players";
-import { INITIAL_RATING } from "../ratings/elo";
-import { getRating } from "../ratings/ratingHistory";
-import { getPlayerResults } from "../ratings/replay";
-import type { LeagueReplay, PlayerResult } from "../ratings/types";
 import { getBadgeProgress, type BadgeProgress } from "./badges";
 import { findToughestOpponent, getOpponentRecords, type OpponentRecord } from "./rivalry";
 import { advanceStreak, groupByGame, tallyResults, type ResultTally } from "./tally";
 import { getTitles } from "./titles";
+import { INITIAL_RATING } from "../ratings/elo";
+import { getRating } from "../ratings/ratingHistory";
+import { getPlayerResults } from "../ratings/replay";
+import type { LeagueReplay, PlayerResult } from "../ratings/types";
 
 export interface RatingPoint {
   playerId: string;

@@ -1,11 +1,12 @@
 import type { Match } from "@palmares/api-schema";
+
 import { compareStrings } from "../names";
 import { resolvePlayerId } from "../players";
+import { groupByGame } from "./tally";
 import { areOpponents, calculateExpectedScore } from "../ratings/elo";
 import { getRating } from "../ratings/ratingHistory";
 import { getPlayerResults } from "../ratings/replay";
 import type { LeagueReplay, PlayerResult } from "../ratings/types";
-import { groupByGame } from "./tally";
 
 /** From one player's side: how often they finished ahead of, behind or tied with the other. */
 export interface HeadToHead {

@@ -1,9 +1,10 @@
 import type { Player } from "@palmares/api-schema";
+
 import { compareStrings, normalizeName } from "../names";
+import { tallyResults, type ResultTally } from "./tally";
 import { getRating } from "../ratings/ratingHistory";
 import { replayGame } from "../ratings/replay";
 import type { LeagueReplay, PlayerResult, RatingHistory } from "../ratings/types";
-import { tallyResults, type ResultTally } from "./tally";
 
 // A duration and not a calendar day, because a game night can run past midnight.
 const GAME_NIGHT_DURATION_MS = 12 * 60 * 60 * 1000;

@@ -1,4 +1,5 @@
 import type { Match } from "@palmares/api-schema";
+
 import type { PlayerResult } from "../ratings/types";
 
 /** Counts over rated matches. */

@@ -1,4 +1,5 @@
 import type { Championship } from "@palmares/api-schema";
+
 import { getChampionIds, getSeasons } from "../championships/seasons";
 import { resolvePlayerId } from "../players";
 import type { LeagueReplay } from "../ratings/types";

@@ -1,4 +1,5 @@
 import type { Championship, Game, League, Match, Player } from "@palmares/api-schema";
+
 import type { LeagueRecords } from "../../src";
 
 export const LEAGUE_ID = "11111111-1111-4111-8111-111111111111";

@@ -1,7 +1,8 @@
 import type { Game, Match, Player } from "@palmares/api-schema";
-import { renumberPositions, type LeagueRecords } from "../../src";
+
 import { buildGame, buildLeague, buildMatch, buildPlayer, OWNER_USER_ID } from "./builders";
 import { createSeededRandom, type SeededRandom } from "./random";
+import { renumberPositions, type LeagueRecords } from "../../src";
 
 export interface LeagueSize {
   matchCount: number;

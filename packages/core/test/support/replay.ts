@@ -1,6 +1,7 @@
 import type { Match } from "@palmares/api-schema";
-import { replayLeague, type LeagueRecords, type LeagueReplay } from "../../src";
+
 import { buildRecords } from "./builders";
+import { replayLeague, type LeagueRecords, type LeagueReplay } from "../../src";
 
 export function replayMatches(
   matches: Match[],

@@ -71,6 +71,11 @@ function BadgeTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { width: "25%", alignItems: "center", paddingVertical: getSpace(1.5) },
+  tile: {
+    width: "25%",
+    alignItems: "center",
+    paddingHorizontal: getSpace(0.5),
+    paddingVertical: getSpace(1.5),
+  },
   wideTile: { width: "50%" },
 });

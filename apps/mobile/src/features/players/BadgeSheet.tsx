@@ -10,9 +10,9 @@ import { Column } from "@/ui/Layout";
 import { Sheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
 
-import { useCurrentLeague } from "../league-home/useCurrentLeague";
 import { BadgeArtwork } from "./BadgeArtwork";
 import { ProportionBar } from "./ProportionBar";
+import { useCurrentLeague } from "../league-home/useCurrentLeague";
 
 interface BadgeSheetProps {
   progress: BadgeProgress;

@@ -13,8 +13,8 @@ import { SignedNumber } from "@/ui/SignedNumber";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 
-import { useCurrentLeague } from "../league-home/useCurrentLeague";
 import { useGameDirectory } from "./useGameDirectory";
+import { useCurrentLeague } from "../league-home/useCurrentLeague";
 
 /** The match under the curve's cursor. Its lines never wrap, so scrubbing does not move the layout. */
 export function CurveReadout({ point }: { point: RatingPoint }): ReactElement | null {

@@ -10,14 +10,14 @@ import { GameTile } from "@/ui/GameTile";
 import { Heading } from "@/ui/Heading";
 import { Column, Row } from "@/ui/Layout";
 
+import { ExpandableSection } from "./ExpandableSection";
+import { GameRecordCard, GameStatistics } from "./GameStatistics";
+import { MatchListScreen } from "./MatchListScreen";
 import { LeagueTopBar } from "../league-home/LeagueTopBar";
 import { useCurrentLeague } from "../league-home/useCurrentLeague";
 import { useMatchText } from "../matches/useMatchText";
 import { NotFoundScreen } from "../navigation/NotFoundScreen";
 import { StandingRow } from "../standings/StandingRow";
-import { ExpandableSection } from "./ExpandableSection";
-import { GameRecordCard, GameStatistics } from "./GameStatistics";
-import { MatchListScreen } from "./MatchListScreen";
 
 export function GameScreen({ gameId }: { gameId: string }): ReactElement {
   const { t } = useTranslation();

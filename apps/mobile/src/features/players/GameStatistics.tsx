@@ -2,7 +2,7 @@ import { type GameSummary, getMatchDay, type ScoredResult } from "@palmares/core
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { useWindowDimensions } from "react-native";
 
 import { useFormatter } from "@/i18n/format";
 import { Card } from "@/ui/Card";
@@ -15,6 +15,9 @@ import { Touchable } from "@/ui/Touchable";
 import { PlayerAvatar } from "../members/PlayerAvatar";
 import { usePlayerDirectory } from "../members/playerDirectory";
 
+/** A score that would leave the name less than this moves to its own line. */
+const HOLDER_MIN_WIDTH = 100;
+
 export function GameStatistics({ summary }: { summary: GameSummary }): ReactElement {
   const { outcomes, averageScore, averageDurationMin, cooperativeCount, cooperativeWinCount } =
     summary;
@@ -26,7 +29,7 @@ export function GameStatistics({ summary }: { summary: GameSummary }): ReactElem
   if (averageScore !== null) {
     stats.push({
       label: t("players.game.averageScore"),
-      value: formatNumber(Math.round(averageScore * 10) / 10 + 0),
+      value: formatNumber(Number(averageScore.toFixed(1)) || 0),
     });
   }
   if (averageDurationMin !== null) {
@@ -54,6 +57,7 @@ export function GameRecordCard({ result }: { result: ScoredResult }): ReactEleme
   const { formatDay, formatNumber } = useFormatter();
   const router = useRouter();
   const { name } = usePlayerDirectory()(playerId);
+  const holderMinWidth = HOLDER_MIN_WIDTH * useWindowDimensions().fontScale;
   const day = formatDay(getMatchDay(match), "short");
   return (
     <Touchable
@@ -65,7 +69,7 @@ export function GameRecordCard({ result }: { result: ScoredResult }): ReactEleme
           <Laurel size={68}>
             <PlayerAvatar playerId={playerId} size={38} />
           </Laurel>
-          <Column fill style={styles.holder}>
+          <Column fill style={{ minWidth: holderMinWidth }}>
             <Text variant="label" color="accentText">
               {t("players.game.record")}
             </Text>
@@ -82,5 +86,3 @@ export function GameRecordCard({ result }: { result: ScoredResult }): ReactEleme
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({ holder: { minWidth: "30%" } });

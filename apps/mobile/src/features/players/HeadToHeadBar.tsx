@@ -1,11 +1,15 @@
 import type { HeadToHead } from "@palmares/core";
 import type { ReactElement } from "react";
+import { interpolateColor } from "react-native-reanimated";
 
-import { useColors } from "@/theme";
+import { useColors, useThemeName } from "@/theme";
 
-import { usePlayerDirectory } from "../members/playerDirectory";
-import { ProportionBar } from "./ProportionBar";
 import type { PlayerPair } from "./playerPair";
+import { ProportionBar } from "./ProportionBar";
+import { usePlayerDirectory } from "../members/playerDirectory";
+
+/** Player colours are made to sit behind light text, and are too dim as bars on the dark theme. */
+const DARK_THEME_TINT = 0.12;
 
 interface HeadToHeadBarProps {
   pair: PlayerPair;
@@ -16,8 +20,11 @@ interface HeadToHeadBarProps {
 export function HeadToHeadBar({ pair, record, height }: HeadToHeadBarProps): ReactElement {
   const colors = useColors();
   const getPlayer = usePlayerDirectory();
-  const playerColor = getPlayer(pair.playerId).color;
-  const opponentColor = getPlayer(pair.opponentId).color;
+  const tint = useThemeName() === "dark" ? DARK_THEME_TINT : 0;
+  const getBarColor = (playerId: string): string =>
+    interpolateColor(tint, [0, 1], [getPlayer(playerId).color, colors.text]);
+  const playerColor = getBarColor(pair.playerId);
+  const opponentColor = getBarColor(pair.opponentId);
   return (
     <ProportionBar
       height={height}

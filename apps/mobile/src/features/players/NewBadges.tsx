@@ -9,9 +9,9 @@ import { Card } from "@/ui/Card";
 import { Column, Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
 
+import { BadgeArtwork } from "./BadgeArtwork";
 import { useCurrentLeague } from "../league-home/useCurrentLeague";
 import { usePlayerDirectory } from "../members/playerDirectory";
-import { BadgeArtwork } from "./BadgeArtwork";
 
 const ENTER_DELAY_MS = 500;
 

@@ -10,17 +10,17 @@ import { IconButton } from "@/ui/IconButton";
 import { Column } from "@/ui/Layout";
 import { Screen } from "@/ui/Screen";
 
-import { LeagueTopBar } from "../league-home/LeagueTopBar";
-import { useCurrentLeague } from "../league-home/useCurrentLeague";
-import { usePlayerDirectory } from "../members/playerDirectory";
-import { NotFoundScreen } from "../navigation/NotFoundScreen";
-import { SyncNotice } from "../sync/SyncNotice";
 import { BadgeGrid } from "./BadgeGrid";
 import { ExpandableSection } from "./ExpandableSection";
 import { PositionsChart } from "./PositionsChart";
 import { ProfileHeader } from "./ProfileHeader";
 import { GameRecordRow, ProfileHighlights, ProfileStatistics, TitleRow } from "./ProfileSections";
 import { RatingCurve } from "./RatingCurve";
+import { LeagueTopBar } from "../league-home/LeagueTopBar";
+import { useCurrentLeague } from "../league-home/useCurrentLeague";
+import { usePlayerDirectory } from "../members/playerDirectory";
+import { NotFoundScreen } from "../navigation/NotFoundScreen";
+import { SyncNotice } from "../sync/SyncNotice";
 
 export function ProfileScreen({ playerId }: { playerId: string }): ReactElement {
   const { t } = useTranslation();

@@ -16,11 +16,11 @@ import { ListRow } from "@/ui/ListRow";
 import { StatRow } from "@/ui/StatRow";
 import { Text } from "@/ui/Text";
 
+import { HighlightRow } from "./HighlightRow";
+import { useGameDirectory } from "./useGameDirectory";
 import { useCurrentLeague } from "../league-home/useCurrentLeague";
 import { PlayerAvatar } from "../members/PlayerAvatar";
 import { usePlayerDirectory } from "../members/playerDirectory";
-import { HighlightRow } from "./HighlightRow";
-import { useGameDirectory } from "./useGameDirectory";
 
 const LEADING_SIZE = 40;
 

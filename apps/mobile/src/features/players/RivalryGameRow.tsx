@@ -9,11 +9,11 @@ import { Column, Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 
-import { useCurrentLeague } from "../league-home/useCurrentLeague";
-import { usePlayerDirectory } from "../members/playerDirectory";
 import { HeadToHeadBar } from "./HeadToHeadBar";
 import type { PlayerPair } from "./playerPair";
 import { useGameDirectory } from "./useGameDirectory";
+import { useCurrentLeague } from "../league-home/useCurrentLeague";
+import { usePlayerDirectory } from "../members/playerDirectory";
 
 interface RivalryGameRowProps {
   pair: PlayerPair;

@@ -9,12 +9,13 @@ import { Column, Row } from "@/ui/Layout";
 import { Select } from "@/ui/Select";
 import { Text } from "@/ui/Text";
 
-import { PlayerAvatar } from "../members/PlayerAvatar";
-import { usePlayerDirectory } from "../members/playerDirectory";
 import { HeadToHeadBar } from "./HeadToHeadBar";
 import type { PlayerPair } from "./playerPair";
+import { PlayerAvatar } from "../members/PlayerAvatar";
+import { usePlayerDirectory } from "../members/playerDirectory";
 
 const AVATAR_SIZE = 62;
+const MAX_LARGE_SCORE_LENGTH = 5;
 
 interface RivalryScoreboardProps {
   rivalry: Rivalry;
@@ -57,7 +58,12 @@ export function RivalryScoreboard({
             align="center"
             fill
           >
-            <Text variant="largeValue" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="largeValue"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={score.length <= MAX_LARGE_SCORE_LENGTH && styles.largeScore}
+            >
               {score}
             </Text>
             {tied > 0 && (
@@ -105,6 +111,7 @@ const PORTRAIT_INSET = getSpace(4);
 
 const styles = StyleSheet.create({
   portraits: { paddingHorizontal: PORTRAIT_INSET },
+  largeScore: { fontSize: 42, lineHeight: 50 },
   select: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: AVATAR_SIZE + 2 * PORTRAIT_INSET,

@@ -8,14 +8,14 @@ import { EmptyState } from "@/ui/EmptyState";
 import { Screen } from "@/ui/Screen";
 import { TopBar } from "@/ui/TopBar";
 
-import { useCurrentLeague } from "../league-home/useCurrentLeague";
-import { usePlayerDirectory } from "../members/playerDirectory";
-import { useGoBack } from "../navigation/useGoBack";
 import { ExpandableSection } from "./ExpandableSection";
 import { MatchListScreen } from "./MatchListScreen";
 import { type PlayerPair, resolvePlayerPair } from "./playerPair";
 import { RivalryGameRow } from "./RivalryGameRow";
 import { RivalryScoreboard } from "./RivalryScoreboard";
+import { useCurrentLeague } from "../league-home/useCurrentLeague";
+import { usePlayerDirectory } from "../members/playerDirectory";
+import { useGoBack } from "../navigation/useGoBack";
 
 export function RivalryScreen({ playerId, opponentId }: Partial<PlayerPair>): ReactElement {
   const { t } = useTranslation();

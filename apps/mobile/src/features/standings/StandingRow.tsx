@@ -2,7 +2,7 @@ import type { Standing } from "@palmares/core";
 import { useRouter } from "expo-router";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useFormatter } from "@/i18n/format";
 import { createThemedStyles, getSpace, medalColors } from "@/theme";
@@ -24,6 +24,7 @@ function StandingRowContent({ standing }: StandingRowProps): ReactElement {
   const { formatOrdinal, formatPercent } = useFormatter();
   const styles = useStyles();
   const router = useRouter();
+  const isLargeText = useWindowDimensions().fontScale > 1;
   const { name } = usePlayerDirectory()(player.id);
 
   const record =
@@ -51,7 +52,7 @@ function StandingRowContent({ standing }: StandingRowProps): ReactElement {
       </Text>
       <PlayerAvatar playerId={player.id} />
       <Column gap={0.5} fill>
-        <Row justify="space-between" wrap style={styles.line}>
+        <Row justify="space-between" wrap={isLargeText} style={styles.line}>
           <Text variant="itemTitle">{name}</Text>
           <Row gap={2} style={styles.trailing}>
             {ratingChange !== null && <SignedNumber value={ratingChange} />}

@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useServices } from "@/services/context";
-import { getSpace, GUTTER } from "@/theme";
+import { GUTTER } from "@/theme";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { IconButton } from "@/ui/IconButton";
@@ -17,12 +17,12 @@ import { Column, Row } from "@/ui/Layout";
 import { Select } from "@/ui/Select";
 import { Text } from "@/ui/Text";
 
-import { LeagueTabScreen, LOG_BUTTON_CLEARANCE } from "../league-home/LeagueTabScreen";
-import { useCurrentLeague } from "../league-home/useCurrentLeague";
-import { StandingsShareSheet } from "../share-cards/StandingsShareSheet";
 import { getPeriodStart, type Period, PERIODS } from "./periods";
 import { StandingRow } from "./StandingRow";
 import { StandingsPodium } from "./StandingsPodium";
+import { LeagueTabScreen, LOG_BUTTON_CLEARANCE } from "../league-home/LeagueTabScreen";
+import { useCurrentLeague } from "../league-home/useCurrentLeague";
+import { StandingsShareSheet } from "../share-cards/StandingsShareSheet";
 
 const ALL_GAMES = "all";
 
@@ -59,28 +59,30 @@ export function StandingsScreen(): ReactElement {
     />
   );
 
-  const header = hasRanks ? (
-    <Column>
-      <StandingsPodium standings={standings} />
-      <PeriodFilter period={period} onChange={setPeriod} />
-    </Column>
-  ) : (
-    <EmptyState
-      icon={Crown}
-      title={t(`standings.${emptyKey}.title`)}
-      message={t(`standings.${emptyKey}.message`, { rating: INITIAL_RATING })}
-    />
-  );
-
-  const footer = gameId ? (
+  const gameLink = gameId !== undefined && (
     <Button
       variant="link"
       icon={ChartColumn}
       label={t("standings.openGame")}
       onPress={() => router.push(`/league/${records.league.id}/game/${gameId}`)}
-      style={styles.gameLink}
     />
-  ) : null;
+  );
+
+  const header = (
+    <Column>
+      {hasRanks ? (
+        <StandingsPodium standings={standings} />
+      ) : (
+        <EmptyState
+          icon={Crown}
+          title={t(`standings.${emptyKey}.title`)}
+          message={t(`standings.${emptyKey}.message`, { rating: INITIAL_RATING })}
+        />
+      )}
+      {gameLink}
+      {hasRanks && <PeriodFilter period={period} onChange={setPeriod} />}
+    </Column>
+  );
 
   return (
     <LeagueTabScreen actions={shareButton} accessory={gameFilter} hasLogButton isScrollable={false}>
@@ -91,7 +93,6 @@ export function StandingsScreen(): ReactElement {
         // Rows reorder as ratings change; the list must not scroll to follow one.
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
-        ListFooterComponent={footer}
         contentContainerStyle={styles.list}
       />
       <StandingsShareSheet gameId={gameId} isOpen={isSharing} onClose={() => setIsSharing(false)} />
@@ -135,5 +136,4 @@ function renderStanding({ item }: { item: Standing }): ReactElement {
 const styles = StyleSheet.create({
   list: { paddingHorizontal: GUTTER, paddingBottom: LOG_BUTTON_CLEARANCE },
   periodSelect: { maxWidth: "100%", paddingLeft: 0, borderWidth: 0 },
-  gameLink: { marginTop: getSpace(2) },
 });

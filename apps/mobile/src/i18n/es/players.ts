@@ -8,7 +8,7 @@ export const players: Translation<"players"> = {
     rank: "{{rank}} de {{total}}",
     ratingLabel: "Puntuación {{rating}}",
     inLast30Days: "en 30 días",
-    winRate: "% de victorias",
+    winRate: "Ganadas",
     bestStreak: "Mejor racha",
     currentStreak: "Racha actual",
     peakRating: "Máximo",
@@ -92,7 +92,7 @@ export const players: Translation<"players"> = {
     averageScore: "Media de puntos",
     averageDuration: "Duración media",
     cooperativeWins: "Victorias cooperativas",
-    record: "Récord de puntos",
+    record: "Récord",
     standings: "Clasificación de este juego",
     matches: "Partidas",
     empty: {
