@@ -2,6 +2,7 @@
 
 from ipaddress import ip_address
 from pathlib import Path
+from tempfile import gettempdir
 from typing import Literal
 
 from fastapi import FastAPI, Request
@@ -25,7 +26,8 @@ class DevSettings(Settings):
     database_pool_size: int = 5
     secret_key: SecretStr = SecretStr("palmares-development-signing-key-0123456789")
     media_directory: Path = API_DIRECTORY / ".media"
-    inbox_directory: Path = API_DIRECTORY / ".media"
+    public_url: HttpUrl = HttpUrl("http://localhost:8000")
+    inbox_directory: Path = Path(gettempdir())
     catalogue: Literal["fake", "postgres"] = "fake"
 
     code_request_limit_per_email: int = RAISED_RATE_LIMIT
@@ -33,7 +35,6 @@ class DevSettings(Settings):
     verification_limit_per_address: int = RAISED_RATE_LIMIT
     join_limit_per_user: int = RAISED_RATE_LIMIT
     join_limit_per_address: int = RAISED_RATE_LIMIT
-    public_url: HttpUrl = HttpUrl("http://localhost:8000")
 
 
 def create_dev_app() -> FastAPI:

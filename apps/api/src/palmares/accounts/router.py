@@ -1,8 +1,9 @@
 from fastapi import APIRouter, UploadFile
 
 from palmares.accounts.deletion import delete_account
-from palmares.accounts.service import lock_user, update_member_players
+from palmares.accounts.service import lock_user, require_user, update_member_players
 from palmares.auth.dependencies import CurrentUser
+from palmares.auth.models import UserModel
 from palmares.auth.schemas import User, UserUpdate
 from palmares.database import DatabaseSession
 from palmares.media.storage import MEDIA_URL_PREFIX, AppMediaStorage
@@ -14,7 +15,7 @@ router = APIRouter(prefix="/me")
 
 @router.get("")
 async def get_user(user: CurrentUser, session: DatabaseSession) -> User:
-    return User.model_validate(await lock_user(session, user.id))
+    return User.model_validate(require_user(await session.get(UserModel, user.id)))
 
 
 @router.patch("")

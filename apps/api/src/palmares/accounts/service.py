@@ -11,12 +11,16 @@ from palmares.leagues.models import LeagueModel, MembershipModel, PlayerModel
 from palmares.leagues.service import lock_leagues
 
 
-async def lock_user(session: AsyncSession, user_id: UUID) -> UserModel:
-    """Orders profile changes, joins and account deletion, so that no player keeps a stale name."""
-    user = await session.get(UserModel, user_id, with_for_update={"key_share": True})
+def require_user(user: UserModel | None) -> UserModel:
+    """The account may have been deleted since the request's token was checked."""
     if user is None:
         raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "the account is deleted")
     return user
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> UserModel:
+    """Orders one user's writes, so that no player keeps a changed or deleted name."""
+    return require_user(await session.get(UserModel, user_id, with_for_update={"key_share": True}))
 
 
 async def update_member_players(session: AsyncSession, user: UserModel) -> None:

@@ -8,7 +8,7 @@ import jwt
 from sqlalchemy import ColumnElement, bindparam, delete, func, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from palmares.auth.models import SessionModel, UserModel
+from palmares.auth.models import SessionModel
 from palmares.database import Database
 from palmares.errors import ErrorCode, UnauthorizedError
 from palmares.events.publisher import notify_sessions_revoked
@@ -19,24 +19,16 @@ TOKEN_ALGORITHM = "HS256"
 SESSION_LIFETIME = timedelta(days=180)
 RENEWAL_INTERVAL = timedelta(days=1)
 
-SELECT_SESSION = (
-    select(
-        UserModel.id,
-        UserModel.display_name,
-        UserModel.avatar_url,
-        SessionModel.expires_at < func.now() + (SESSION_LIFETIME - RENEWAL_INTERVAL),
-    )
-    .join(SessionModel, SessionModel.user_id == UserModel.id)
-    .where(SessionModel.id == bindparam("session_id"), SessionModel.expires_at > func.now())
-)
+SELECT_SESSION = select(
+    SessionModel.user_id,
+    SessionModel.expires_at < func.now() + (SESSION_LIFETIME - RENEWAL_INTERVAL),
+).where(SessionModel.id == bindparam("session_id"), SessionModel.expires_at > func.now())
 
 
 @dataclass(frozen=True)
 class AuthenticatedUser:
     id: UUID
     session_id: UUID
-    display_name: str | None
-    avatar_url: str | None
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
@@ -67,14 +59,14 @@ async def authenticate_token(
         row = (await connection.execute(SELECT_SESSION, {"session_id": session_id})).one_or_none()
         if row is None:
             raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "the session is expired or revoked")
-        user_id, display_name, avatar_url, is_renewal_due = row
+        user_id, is_renewal_due = row
         if is_renewal_due:
             await connection.execute(
                 update(SessionModel)
                 .where(SessionModel.id == session_id)
                 .values(expires_at=func.now() + SESSION_LIFETIME)
             )
-    return AuthenticatedUser(user_id, session_id, display_name, avatar_url)
+    return AuthenticatedUser(user_id, session_id)
 
 
 async def revoke_sessions(session: AsyncSession, condition: ColumnElement[bool]) -> None:

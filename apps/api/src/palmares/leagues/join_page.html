@@ -6,6 +6,7 @@
     <meta name="robots" content="noindex" />
     <meta property="og:site_name" content="Palmarés" />
     <meta property="og:title" content="$title" />
+    <meta property="og:url" content="$public_url/$path" />
     <title>$title · Palmarés</title>
     <style>
       :root {

@@ -1,6 +1,7 @@
 """The page behind a share link. It never queries the database, so it cannot confirm a guess."""
 
 import re
+from html import escape
 from importlib.resources import files
 from string import Template
 from typing import Annotated
@@ -9,6 +10,7 @@ from fastapi import APIRouter, Header
 from fastapi.responses import HTMLResponse
 
 from palmares.leagues.service import JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH, normalize_join_code
+from palmares.services import AppSettings
 
 JOIN_CODE_PATTERN = re.compile(f"[{JOIN_CODE_ALPHABET}]{{{JOIN_CODE_LENGTH}}}")
 PAGE = Template(files("palmares.leagues").joinpath("join_page.html").read_text("utf-8"))
@@ -46,16 +48,17 @@ router = APIRouter()
 
 
 @router.get("/join/{code}", include_in_schema=False)
-async def get_join_page(code: str, accept_language: Annotated[str, Header()] = "") -> HTMLResponse:
+async def get_join_page(
+    code: str, settings: AppSettings, accept_language: Annotated[str, Header()] = ""
+) -> HTMLResponse:
     # Browsers list languages in order of preference.
     language_match = re.search(r"\b(en|es)\b", accept_language)
     language = language_match[1] if language_match else "en"
+    values = {"language": language, "public_url": escape(str(settings.public_url).rstrip("/"))}
     code = normalize_join_code(code)
     # The pattern is also what keeps markup out of the page.
     if not JOIN_CODE_PATTERN.fullmatch(code):
-        page = PAGE.substitute(INVALID_LINK_TEXTS[language], language=language, code="", path="")
+        page = PAGE.substitute(values | INVALID_LINK_TEXTS[language], code="", path="")
         return HTMLResponse(page, 404, HEADERS)
-    page = PAGE.substitute(
-        INVITATION_TEXTS[language], language=language, code=code, path=f"join/{code}"
-    )
+    page = PAGE.substitute(values | INVITATION_TEXTS[language], code=code, path=f"join/{code}")
     return HTMLResponse(page, headers=HEADERS)

@@ -6,11 +6,14 @@ from sqlalchemy import ColumnElement, Select, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from palmares.auth.dependencies import CurrentUser
+from palmares.auth.models import UserModel
 from palmares.database import AppDatabase, DatabaseSession
 from palmares.errors import ErrorCode, NotFoundError
 from palmares.events.publisher import notify_league_changed
 from palmares.leagues.models import MembershipModel, PlayerModel
 from palmares.leagues.service import lock_league, mark_changed
+from palmares.matches.changes import require_logger_or_owner
+from palmares.matches.models import MatchModel
 from palmares.media.models import PhotoModel
 from palmares.media.schemas import UploadResponse
 from palmares.media.storage import MEDIA_URL_PREFIX, AppMediaStorage
@@ -63,6 +66,7 @@ async def upload_photo(
     league = await lock_league(session, photo.league_id)
     photo = await get_visible_photo(session, photo_id, user.id)
     if photo.storage_key is None:
+        require_logger_or_owner(league, await session.get_one(MatchModel, photo.match_id), user.id)
         photo.storage_key = storage_key
         mark_changed(league, photo)
         await notify_league_changed(session, league.id)
@@ -78,9 +82,8 @@ async def get_media(
     is_member_avatar = exists().where(
         PlayerModel.avatar_url == url, PlayerModel.league_id.in_(select_league_ids(user.id))
     )
+    is_own_avatar = exists().where(UserModel.id == user.id, UserModel.avatar_url == url)
     # Only a key that the server generated passes, so `key` cannot name another path.
-    if url != user.avatar_url and not await session.scalar(
-        select(is_league_photo | is_member_avatar)
-    ):
+    if not await session.scalar(select(is_league_photo | is_member_avatar | is_own_avatar)):
         raise NotFoundError(ErrorCode.NOT_FOUND, "key is not in the user's leagues")
     return Response(await storage.read_file(key), media_type="image/jpeg", headers=MEDIA_HEADERS)
