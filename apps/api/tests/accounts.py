@@ -9,6 +9,9 @@ class FakeMailer:
     async def send_code(self, email, code, locale):
         self.codes[email] = code
 
+    def get_code(self, email):
+        return self.codes[email]
+
 
 @dataclass(frozen=True)
 class Account:
@@ -23,3 +26,10 @@ class Account:
 
 def generate_email():
     return f"{uuid4().hex}@example.com"
+
+
+async def sign_in_with_code(client, inbox, email):
+    (await client.post("/auth/code", json={"email": email})).raise_for_status()
+    body = {"email": email, "code": inbox.get_code(email)}
+    session = (await client.post("/auth/verify", json=body)).raise_for_status().json()
+    return Account(id=session["user"]["id"], email=email, token=session["token"])

@@ -10,7 +10,8 @@ from dev.fake_catalogue import FakeGameCatalogue
 from palmares.app import create_app
 from palmares.services import Services
 from palmares.settings import Settings
-from tests.accounts import Account, FakeMailer, generate_email
+from tests.accounts import FakeMailer, generate_email, sign_in_with_code
+from tests.devices import Device, create_league
 from tests.servers import run_server
 
 UNREACHABLE_RATE_LIMIT = 1_000_000
@@ -73,13 +74,7 @@ async def client(app):
 @pytest.fixture(scope="session")
 def sign_in(client, mailer):
     async def sign_in(display_name=None, email=None):
-        email = email or generate_email()
-        await client.post("/auth/code", json={"email": email})
-        response = await client.post(
-            "/auth/verify", json={"email": email, "code": mailer.codes[email]}
-        )
-        body = response.raise_for_status().json()
-        account = Account(id=body["user"]["id"], email=email, token=body["token"])
+        account = await sign_in_with_code(client, mailer, email or generate_email())
         if display_name:
             update = {"displayName": display_name}
             (await client.patch("/me", json=update, headers=account.headers)).raise_for_status()
@@ -119,3 +114,31 @@ async def server(settings, tmp_path_factory):
     """The production entry with two workers, on the same database and media as `client`."""
     async with run_server(settings, tmp_path_factory.mktemp("server") / "log") as server:
         yield server
+
+
+@pytest.fixture
+async def owner(client, sign_in):
+    return Device(client, await sign_in("Marta"))
+
+
+@pytest.fixture
+async def stranger(client, sign_in):
+    return Device(client, await sign_in("Iván"))
+
+
+@pytest.fixture
+async def league(owner):
+    return await create_league(owner)
+
+
+@pytest.fixture
+async def member(client, sign_in, league):
+    device = Device(client, await sign_in("Leo"))
+    await league.add_member(device)
+    return device
+
+
+@pytest.fixture
+def server_device(server, owner):
+    """The owner's account, talking to `server`."""
+    return Device(server.client, owner.account)

@@ -19,9 +19,16 @@ class Device:
         self.cursor = None
         self.records = defaultdict(dict)
 
+    async def send(self, method, path, **options):
+        return await self.client.request(method, path, headers=self.account.headers, **options)
+
     async def request(self, method, path, **options):
-        response = await self.client.request(method, path, headers=self.account.headers, **options)
-        return response.raise_for_status()
+        return (await self.send(method, path, **options)).raise_for_status()
+
+    async def request_for_error_code(self, method, path, **options):
+        response = await self.send(method, path, **options)
+        assert response.is_client_error
+        return response.json()["code"]
 
     async def push(self, *changes):
         return (await self.request("POST", "/sync/push", json={"changes": changes})).json()
@@ -61,6 +68,10 @@ class League:
     owner_player_id: str
     game_id: str
     guest_ids: list
+
+    @property
+    def path(self):
+        return f"/leagues/{self.id}"
 
     def build_change(self, change_type, **fields):
         return build_change(self.id, change_type, **fields)

@@ -29,7 +29,9 @@ class SmtpInbox:
 async def run_smtp_server():
     inbox = SmtpInbox()
     loop = asyncio.get_running_loop()
-    server = await loop.create_server(lambda: SMTP(inbox, hostname="localhost"), "127.0.0.1", 0)
+    server = await loop.create_server(
+        lambda: SMTP(inbox, hostname="localhost", enable_SMTPUTF8=True), "127.0.0.1", 0
+    )
     inbox.port = server.sockets[0].getsockname()[1]
     try:
         yield inbox
