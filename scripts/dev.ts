@@ -1,21 +1,13 @@
 import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
-import { setTimeout as sleep } from "node:timers/promises";
 
 import { DEV_API_PORT, DEV_METRO_PORT } from "../apps/mobile/dev/ports";
-
-const API_URL = `http://localhost:${DEV_API_PORT}`;
-const POLL_INTERVAL_MS = 250;
 
 const children = new Set<ChildProcess>();
 
 function stopAll(exitCode: number): void {
   process.exitCode ??= exitCode;
   children.forEach((child) => child.kill());
-}
-
-function isStopping(): boolean {
-  return process.exitCode !== undefined;
 }
 
 function startProcess(command: string, args: string[], stdin: "inherit" | "ignore"): ChildProcess {
@@ -34,14 +26,6 @@ function startService(...args: Parameters<typeof startProcess>): void {
   startProcess(...args).on("exit", (exitCode) => stopAll(exitCode ?? 0));
 }
 
-async function waitForApi(): Promise<void> {
-  while (!isStopping()) {
-    const response = await fetch(`${API_URL}/health`).catch(() => null);
-    if (response?.ok) return;
-    await sleep(POLL_INTERVAL_MS);
-  }
-}
-
 async function main(): Promise<void> {
   process.on("SIGINT", () => stopAll(0));
   process.on("SIGTERM", () => stopAll(0));
@@ -56,13 +40,12 @@ async function main(): Promise<void> {
     String(DEV_API_PORT),
   ];
   startService("poetry", ["-C", "apps/api", "run", ...serveCommand], "ignore");
-  await waitForApi();
-  if (isStopping()) return;
 
-  const seed = startProcess("tsx", ["apps/mobile/dev/demo/seed.ts", API_URL], "ignore");
+  // The seed script waits until the server answers.
+  const seed = startProcess("tsx", ["apps/mobile/dev/demo/seed.ts"], "ignore");
   const [seedExitCode] = await once(seed, "exit");
   if (seedExitCode !== 0) stopAll(1);
-  if (isStopping()) return;
+  if (process.exitCode !== undefined) return;
 
   // Expo gets the terminal's input, for its keyboard commands.
   startService("expo", ["start", "--port", String(DEV_METRO_PORT), "apps/mobile/dev"], "inherit");

@@ -1,6 +1,7 @@
 const createAppConfig = require("./config/createAppConfig");
 
-const { API_URL: apiUrl, PUBLIC_URL: publicUrl = apiUrl } = process.env;
+const apiUrl = process.env.API_URL;
+const publicUrl = process.env.PUBLIC_URL ?? apiUrl;
 if (!apiUrl) {
   throw new Error("API_URL must be set to the server's origin, such as https://api.example.com");
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import { type ApiSession, signIn } from "../../apps/mobile/dev/demo/apiClient";
 import { API_URL } from "./settings";
+import { type ApiSession, signIn } from "../../apps/mobile/dev/demo/apiClient";
 
 /** An address that no other test uses. */
 export function createEmail(displayName: string): string {

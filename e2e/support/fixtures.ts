@@ -1,8 +1,8 @@
 import { test as baseTest, type BrowserContext, expect, type Page } from "@playwright/test";
 
+import { API_URL } from "./settings";
 import type { BrowserSettings } from "../../apps/mobile/dev/browser/settings";
 import type { ApiSession } from "../../apps/mobile/dev/demo/apiClient";
-import { API_URL } from "./settings";
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 

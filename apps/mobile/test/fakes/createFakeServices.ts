@@ -2,11 +2,11 @@ import { randomUUID } from "node:crypto";
 
 import type { ImagePickResult, KeyValueStorage, PickedDocument, Services } from "@/services/types";
 
-import { createFakeNotifications } from "../../dev/fakeNotifications";
-import { createFakePushSender } from "../../dev/fakePushSender";
 import { FakeDateTimeInput } from "./FakeDateTimeInput";
 import { FakeSocket } from "./FakeSocket";
 import { createFakeFileStore, createFakeStorage, createFakeTokenStore } from "./fakeStorage";
+import { createFakeNotifications } from "../../dev/fakeNotifications";
+import { createFakePushSender } from "../../dev/fakePushSender";
 
 function createEventSource<Value>() {
   const listeners = new Set<(value: Value) => void>();

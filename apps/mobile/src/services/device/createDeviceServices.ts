@@ -28,7 +28,7 @@ export function createDeviceServices(config: AppConfig): Services {
     openSocket: (url) => new WebSocket(url),
     network,
     lifecycle,
-    getTime: Date.now,
+    getTime: () => Date.now(),
     createId: randomUUID,
     getRandomUint32,
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
