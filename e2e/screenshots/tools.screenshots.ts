@@ -39,6 +39,8 @@ async function openToolsTab(page) {
   await page.goto("/tools");
 }
 
+test.beforeEach(({ page }) => page.clock.setFixedTime(Date.now()));
+
 test("dice", async ({ page, t, capture }) => {
   await openToolsTab(page);
   await selectChip(page, t("tools.dice.title"));

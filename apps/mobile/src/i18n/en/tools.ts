@@ -25,6 +25,7 @@ export const tools = {
     confirmReset: {
       title: "Reset the timer?",
       message: "The time counted so far will be lost.",
+      confirm: "Reset timer",
     },
     duration: {
       title: "Duration",

@@ -28,6 +28,7 @@ export const tools: Translation<"tools"> = {
     confirmReset: {
       title: "¿Reiniciar el reloj?",
       message: "Se perderá el tiempo contado hasta ahora.",
+      confirm: "Reiniciar el reloj",
     },
     duration: {
       title: "Duración",

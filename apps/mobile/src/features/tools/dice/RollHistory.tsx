@@ -8,6 +8,9 @@ import { Row } from "@/ui/Layout";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
 
+/** More values than this need a shorter separator to fit one line. */
+const MAX_SPACED_VALUE_COUNT = 6;
+
 function formatDice({ values, dieType }: DiceRoll): string {
   return `${values.length}${dieType}`;
 }
@@ -42,7 +45,7 @@ export function RollHistory({ rolls }: { rolls: readonly DiceRoll[] }): ReactEle
             {formatDice(roll)}
           </Text>
           <Text variant="caption" style={styles.values}>
-            {roll.values.join(" · ")}
+            {roll.values.join(roll.values.length > MAX_SPACED_VALUE_COUNT ? ", " : " · ")}
           </Text>
           <Text variant="smallValue" style={styles.total}>
             {getRollTotal(roll)}

@@ -12,7 +12,7 @@ import { Notice } from "@/ui/Notice";
 
 import { ActionBar } from "../ActionBar";
 import { ToolFrame, type ToolProps } from "../ToolFrame";
-import { type ActiveTimer, useToolsState } from "../toolsState";
+import { type ActiveTimer, type TablePlayer, useToolsState } from "../toolsState";
 import { LogMatchButton } from "./LogMatchButton";
 import { ResetTimerDialog } from "./ResetTimerDialog";
 import { TimerModeChips } from "./TimerModeChips";
@@ -20,6 +20,13 @@ import { TimerPlayers } from "./TimerPlayers";
 import { TimerRing } from "./TimerRing";
 import { useTimerActions } from "./useTimerActions";
 import { useTimerReading } from "./useTimerReading";
+
+const MAX_RING_NAME_LENGTH = 16;
+
+/** A name too long for the ring is cut to its first word. */
+function getShortName({ name }: TablePlayer): string {
+  return name.length > MAX_RING_NAME_LENGTH ? name.replace(/\s.*/, "") : name;
+}
 
 function getRingTexts(
   { timer, players }: ActiveTimer,
@@ -29,12 +36,13 @@ function getRingTexts(
   const clockText = (isExpired && displaySeconds > 0 ? "+" : "") + formatClock(displaySeconds);
   const player = players[timer.playerIndex];
   const label = player
-    ? t("tools.timer.turnOf", { name: player.name })
+    ? t("tools.timer.turnOf", { name: getShortName(player) })
     : t(isExpired ? "tools.timer.expired" : `tools.timer.modes.${timer.mode}`);
   const texts = { label, clockText };
   if (status === "paused") return { ...texts, caption: t("tools.timer.paused") };
   const nextPlayer = players[getNextPlayerIndex(timer)];
-  if (nextPlayer) return { ...texts, caption: t("tools.timer.next", { name: nextPlayer.name }) };
+  if (nextPlayer)
+    return { ...texts, caption: t("tools.timer.next", { name: getShortName(nextPlayer) }) };
   if (timer.limitMs === null) return texts;
   return {
     ...texts,

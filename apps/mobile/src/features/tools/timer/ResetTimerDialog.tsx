@@ -16,7 +16,7 @@ export function ResetTimerDialog(props: ResetTimerDialogProps): ReactElement {
       {...props}
       title={t("tools.timer.confirmReset.title")}
       message={t("tools.timer.confirmReset.message")}
-      confirmLabel={t("tools.timer.reset")}
+      confirmLabel={t("tools.timer.confirmReset.confirm")}
       isDestructive
     />
   );

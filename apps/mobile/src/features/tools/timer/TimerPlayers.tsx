@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
-import { createThemedStyles, getSpace } from "@/theme";
+import { createThemedStyles } from "@/theme";
 import { Avatar } from "@/ui/Avatar";
 import { Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
@@ -18,7 +18,7 @@ interface TimerPlayersProps {
   onSelect(playerIndex: number): void;
 }
 
-const CELL_WIDTH = 68;
+const CELL_WIDTH = 66;
 
 export function TimerPlayers({
   players,
@@ -30,13 +30,7 @@ export function TimerPlayers({
   const styles = useStyles();
   const width = CELL_WIDTH * Math.max(1, useWindowDimensions().fontScale);
   return (
-    <Row
-      role="radiogroup"
-      aria-label={t("tools.players.title")}
-      justify="center"
-      wrap
-      style={styles.players}
-    >
+    <Row role="radiogroup" aria-label={t("tools.players.title")} justify="center" wrap gap={1}>
       {players.map(({ id, name, color }, index) => {
         const isCurrent = index === currentIndex;
         const duration = formatClock((totalsMs[index] ?? 0) / 1000);
@@ -67,8 +61,7 @@ export function TimerPlayers({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  players: { rowGap: getSpace(2) },
-  player: { alignItems: "center", paddingHorizontal: getSpace(1) },
+  player: { alignItems: "center" },
   name: { maxWidth: "100%" },
   halo: { padding: 3, borderRadius: 25, borderWidth: 2, borderColor: "transparent" },
   currentHalo: { borderColor: colors.accent },

@@ -15,7 +15,7 @@ interface TimerRingProps {
 }
 
 const MAX_DIAMETER = 284;
-const MAX_HEIGHT_RATIO = 0.33;
+const MAX_HEIGHT_RATIO = 0.315;
 const MAX_TEXT_SCALE = 1.3;
 
 /** IBM Plex Mono's advance width, as a fraction of its font size. */

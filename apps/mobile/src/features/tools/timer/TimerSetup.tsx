@@ -11,11 +11,11 @@ import { Text } from "@/ui/Text";
 import { ActionBar } from "../ActionBar";
 import { ToolFrame, type ToolProps } from "../ToolFrame";
 import { useToolsState } from "../toolsState";
-import { PlayerEditor } from "../turn-order/PlayerEditor";
 import { DurationPicker } from "./DurationPicker";
 import { TimerModeChips } from "./TimerModeChips";
 import { TimerRing } from "./TimerRing";
 import { useTimerActions } from "./useTimerActions";
+import { PlayerEditor } from "../turn-order/PlayerEditor";
 
 export function TimerSetup({ isTab }: ToolProps): ReactElement {
   const { t } = useTranslation();
