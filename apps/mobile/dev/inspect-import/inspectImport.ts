@@ -10,6 +10,7 @@ import {
   createRestoreChanges,
   type CsvTable,
   type DateOrder,
+  formatLocalDay,
   getDateOrderEvidence,
   getDecimalMarkEvidence,
   getMappingProblem,
@@ -22,8 +23,8 @@ import {
   suggestPlayers,
 } from "@palmares/core/import-export";
 
-import { getDeviceClock } from "../../src/features/import-export/deviceClock";
 import { ScratchLeague } from "./ScratchLeague";
+import { getDeviceClock } from "../../src/features/import-export/deviceClock";
 
 const USAGE = "usage: npm run --silent inspect-import -- [--date-order day-first|month-first] FILE";
 const DATE_ORDERS: Partial<Record<string, DateOrder>> = {
@@ -39,12 +40,8 @@ interface Conversion {
 const context = { nowMs: Date.now(), createId: () => randomUUID() };
 
 function formatIssue(issue: ImportIssue<string>): string {
-  const day = issue.localTimeMs === null ? null : new Date(issue.localTimeMs).toISOString();
-  const location = [
-    issue.lineNumber && `line ${issue.lineNumber}`,
-    day?.slice(0, 10),
-    issue.gameName,
-  ];
+  const day = issue.localTimeMs === null ? null : formatLocalDay(issue.localTimeMs);
+  const location = [issue.lineNumber && `line ${issue.lineNumber}`, day, issue.gameName];
   const value = issue.value === null ? "" : ` ${JSON.stringify(issue.value)}`;
   return `${issue.reason}${value} (${location.filter(Boolean).join(", ")})`;
 }
@@ -81,7 +78,7 @@ function convertHistory(history: ImportHistory, records: LeagueRecords): Convers
   for (const issue of preview.warnings) console.error(`warning: ${formatIssue(issue)}`);
   const plan = planImport(preview, records, {
     playerMapping: suggestPlayers(preview, records, null),
-    outsiders: new Set(),
+    groupPlayers: null,
     shouldArchiveVisitors: false,
   });
   if (plan.exceededLimit)
@@ -98,8 +95,7 @@ function convertFile(path: string, records: LeagueRecords, dateOrder?: DateOrder
   const { league, players, exporterPlayerId } = file.backup;
   const owner = players.find(({ id }) => id === exporterPlayerId) ?? players[0];
   const options = {
-    leagueId: records.league.id,
-    leagueName: league.name,
+    league: { ...league, id: records.league.id },
     ownerName: owner?.name ?? "Owner",
     ownerSourceId: owner?.id ?? null,
   };

@@ -40,6 +40,7 @@ export type SkipReason =
   | "duplicate_player"
   | "duplicate_play"
   | "invalid_play"
+  | "missing_date"
   | "invalid_date"
   | "future_date"
   | "missing_game"

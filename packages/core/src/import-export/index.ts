@@ -5,9 +5,9 @@ export {
 } from "./backup/createRestoreChanges";
 export { exportBackup } from "./backup/exportBackup";
 export type { Backup } from "./backup/schema";
-export type { DecimalMark } from "./csv/cells";
+export { type DecimalMark, parseNumber } from "./csv/cells";
 export { convertCsv } from "./csv/convertCsv";
-export type { DateOrder } from "./csv/dates";
+export { type DateOrder, parseDate } from "./csv/dates";
 export { exportCsv } from "./csv/exportCsv";
 export { COLUMN_ROLES, type ColumnRole } from "./csv/headers";
 export * from "./csv/mapping";
@@ -26,3 +26,5 @@ export { type ImportClock, type ImportPreview, previewImport } from "./plan/prev
 export * from "./plan/suggestPlayers";
 export { createUndoChanges, type EarlierImport, getEarlierImports } from "./plan/undo";
 export * from "./readImportFile";
+export { shortenText } from "./text";
+export { formatLocalDay } from "./time";

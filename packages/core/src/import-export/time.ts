@@ -12,6 +12,11 @@ export function getDayStartMs(year: number, month: number, day: number): number 
   return dayStartMs < Date.UTC(year, month, 1) ? dayStartMs : null;
 }
 
+/** YYYY-MM-DD. */
+export function formatLocalDay(localTimeMs: number): string {
+  return new Date(localTimeMs).toISOString().slice(0, 10);
+}
+
 export function getTimeOfDayMs(hour: number, minute: number, second: number): number | null {
   if (hour > 23 || minute > 59 || second > 59) return null;
   return ((hour * 60 + minute) * 60 + second) * 1000;

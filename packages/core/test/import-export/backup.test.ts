@@ -22,8 +22,7 @@ function restoreLeague(text: string) {
   if (file.kind !== "backup") throw new Error(`expected a backup, got ${file.kind}`);
   const { league, players, exporterPlayerId } = file.backup;
   const options = {
-    leagueId: CONTEXT.createId(),
-    leagueName: league.name,
+    league: { ...league, id: CONTEXT.createId() },
     ownerName: players[0]!.name,
     ownerSourceId: exporterPlayerId,
   };

@@ -203,6 +203,7 @@ describe("questions for the user", () => {
 describe("bad rows", () => {
   it.each([
     ["invalid_date", "2024-02-30,Go,Ana,1,3"],
+    ["missing_date", ",Go,Ana,1,3"],
     ["missing_game", "2024-03-29,,Ana,1,3"],
     ["missing_player", "Total,,,6,1214"],
     ["too_few_players", "2024-03-29,Go,Ana,1,3"],

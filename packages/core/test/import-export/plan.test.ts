@@ -12,6 +12,7 @@ import {
   getSourcePlayerId,
   type ImportHistory,
   previewImport,
+  remapPlayer,
   suggestPlayers,
 } from "../../src/import-export";
 import {
@@ -163,7 +164,7 @@ describe("suggestions", () => {
 describe("choices", () => {
   it("leaves out the plays with fewer than two of the chosen players", () => {
     const { plan } = importHistory(history, buildRecords(), {
-      outsiders: new Set([findPlayer(history, "Diego")]),
+      groupPlayers: new Set(["Marta", "Lucía"].map((name) => findPlayer(history, name))),
     });
 
     expect(plan).toMatchObject({ plays: { length: 2 }, leftOutCount: 2 });
@@ -181,6 +182,13 @@ describe("choices", () => {
     const { plan } = importHistory(history, buildRecords(), mapPlayers(history, { Tom: martaId }));
 
     expect(plan.skipped).toMatchObject([{ reason: "duplicate_player", gameName: "Codenames" }]);
+  });
+
+  it("moves the players mapped to a new guest along with that guest", () => {
+    const [marta, tom] = [findPlayer(history, "Marta"), findPlayer(history, "Tom")];
+    const { playerMapping } = mapPlayers(history, { Tom: getSourcePlayerId(LEAGUE_ID, marta) });
+
+    expect(remapPlayer(playerMapping, marta, "Me", buildRecords()).get(tom)).toBe("Me");
   });
 
   it("reports a league with no room for the matches", () => {

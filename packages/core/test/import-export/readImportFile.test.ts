@@ -1,8 +1,8 @@
 import { expect, it } from "vitest";
 
-import { checkImportFileSize, readImportFile } from "../../src/import-export";
 import bgStats from "./fixtures/bgstats.json";
 import { readText } from "./support/importFile";
+import { checkImportFileSize, readImportFile } from "../../src/import-export";
 
 it.each([
   ["empty_file", " \n"],

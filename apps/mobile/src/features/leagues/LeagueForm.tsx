@@ -35,7 +35,9 @@ interface LeagueFormProps {
   hasOwnerNameField?: boolean;
   /** Returns false when the save failed. */
   onSave(values: LeagueFormValues): boolean;
-  onSaved(): void;
+  onSaved?(): void;
+  /** Shown above the fields. */
+  introduction?: ReactNode;
   children?: ReactNode;
 }
 
@@ -69,6 +71,7 @@ export function LeagueForm({
   hasOwnerNameField = false,
   onSave,
   onSaved,
+  introduction,
   children,
 }: LeagueFormProps): ReactElement {
   const { t } = useTranslation();
@@ -80,7 +83,7 @@ export function LeagueForm({
   const { discardDialog, leaveForm } = useDiscardGuard(formState.isDirty);
   const saveLeague = useSubmitOnce((values: LeagueFormValues) => {
     const isSaved = onSave(values);
-    if (isSaved) leaveForm(onSaved);
+    if (isSaved && onSaved) leaveForm(onSaved);
     return isSaved;
   });
 
@@ -90,12 +93,13 @@ export function LeagueForm({
       footer={<Button label={submitLabel} onPress={handleSubmit(saveLeague)} />}
     >
       <Heading title={title} />
+      {introduction}
       <FormTextField
         control={control}
         name="name"
         label={t("leagues.form.name")}
         placeholder={t("leagues.form.namePlaceholder")}
-        autoFocus
+        autoFocus={!introduction}
         autoCapitalize="words"
       />
       {hasOwnerNameField && (

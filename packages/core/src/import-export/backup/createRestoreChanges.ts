@@ -1,4 +1,9 @@
-import type { ChampionshipFields, CountedMatch, MatchFields } from "@palmares/api-schema";
+import type {
+  ChampionshipFields,
+  CountedMatch,
+  LeagueFields,
+  MatchFields,
+} from "@palmares/api-schema";
 
 import type { ChangeInput } from "../../changeInput";
 import { getGameId } from "../../ids";
@@ -8,8 +13,7 @@ import { createOrderPreserver } from "../time";
 import type { Backup, BackupChampionship, BackupMatch } from "./schema";
 
 export interface RestoreOptions {
-  leagueId: string;
-  leagueName: string;
+  league: Omit<LeagueFields, "createdAt">;
   ownerName: string;
   /** The backup's player who becomes the new league's owner, or null to join as a new player. */
   ownerSourceId: string | null;
@@ -112,7 +116,7 @@ export function* createRestoreChanges(
   options: RestoreOptions,
   context: ChangeContext,
 ): Generator<ChangeInput> {
-  const restore = createRestore(backup, options.leagueId, context);
+  const restore = createRestore(backup, options.league.id, context);
   const { getNewId } = restore;
   const createdAt = new Date(context.nowMs).toISOString();
   const owner = backup.players.find(({ id }) => id === options.ownerSourceId);
@@ -120,7 +124,7 @@ export function* createRestoreChanges(
 
   yield {
     type: "league.create",
-    record: { ...backup.league, id: options.leagueId, name: options.leagueName, createdAt },
+    record: { ...options.league, createdAt },
     ownerPlayer: {
       id: owner ? getNewId(owner.id) : context.createId(),
       name: options.ownerName,

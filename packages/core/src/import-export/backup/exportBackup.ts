@@ -1,7 +1,5 @@
 import type { Championship } from "@palmares/api-schema";
 
-import { resolvePlayerId } from "../../players";
-import type { LeagueReplay, MatchOutcome } from "../../ratings/types";
 import {
   type Backup,
   BACKUP_FORMAT,
@@ -9,6 +7,8 @@ import {
   type BackupChampionship,
   type BackupMatch,
 } from "./schema";
+import { resolvePlayerId } from "../../players";
+import type { LeagueReplay, MatchOutcome } from "../../ratings/types";
 
 interface BackupOptions {
   nowMs: number;

@@ -126,6 +126,7 @@ function convertGroup(group: RowGroup, conversion: Conversion): SourcePlay | nul
     conversion.skipped.push(createIssue(reason, faultLocation, value));
     return null;
   };
+  if (identity.date === "") return skipPlay("missing_date");
   if (!time) return skipPlay("invalid_date", `${identity.date} ${identity.time}`.trim());
   if (gameName === "") return skipPlay("missing_game");
 

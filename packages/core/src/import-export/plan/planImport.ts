@@ -11,8 +11,8 @@ import { getParticipantIds, isImportedGuest } from "./undo";
 
 export interface ImportChoices {
   playerMapping: PlayerMapping;
-  /** A play is left out unless at least two of its players are not in this set. */
-  outsiders: ReadonlySet<SourcePlayer>;
+  /** A play with fewer than two of these players is left out. Null keeps every play. */
+  groupPlayers: ReadonlySet<SourcePlayer> | null;
   shouldArchiveVisitors: boolean;
 }
 
@@ -89,10 +89,11 @@ export function planImport(
   records: LeagueRecords,
   choices: ImportChoices,
 ): ImportPlan {
-  const { playerMapping, outsiders } = choices;
+  const { playerMapping, groupPlayers } = choices;
   const groupPlays = preview.newPlays.filter(
     ({ play }) =>
-      play.results.filter(({ player }) => !outsiders.has(player)).length >= MIN_PARTICIPANT_COUNT,
+      groupPlayers === null ||
+      play.results.filter(({ player }) => groupPlayers.has(player)).length >= MIN_PARTICIPANT_COUNT,
   );
   const skipped: ImportPlan["skipped"] = [];
   const plays = groupPlays.filter(({ play }) => {

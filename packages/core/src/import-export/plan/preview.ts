@@ -17,7 +17,7 @@ import {
   type SourcePlay,
   type SourcePlayer,
 } from "../history";
-import { createOrderPreserver, DAY_MS, MINUTE_MS } from "../time";
+import { createOrderPreserver, DAY_MS, formatLocalDay, MINUTE_MS } from "../time";
 import { getEarlierImports } from "./undo";
 
 export interface ImportClock {
@@ -122,7 +122,7 @@ export function getDayNumber({ localTimeMs }: SourcePlay): number {
 
 function getDayRange(plays: readonly SourcePlay[]): ImportPreview["dayRange"] {
   const [first, last] = [plays[0], plays.at(-1)].map(
-    (play) => play && new Date(play.localTimeMs).toISOString().slice(0, 10),
+    (play) => play && formatLocalDay(play.localTimeMs),
   );
   return first && last ? { first, last } : null;
 }

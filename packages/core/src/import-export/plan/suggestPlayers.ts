@@ -87,3 +87,20 @@ export function suggestPlayers(
   }
   return mapping;
 }
+
+/** The source players who were mapped to the new guest of `player` follow it to `playerId`. */
+export function remapPlayer(
+  mapping: PlayerMapping,
+  player: SourcePlayer,
+  playerId: string,
+  { league, players }: LeagueRecords,
+): PlayerMapping {
+  const guestId = getSourcePlayerId(league.id, player);
+  const isNewGuest = !players.some(({ id }) => id === guestId);
+  return new Map(
+    [...mapping].map(([source, currentId]) => {
+      const isMoved = source === player || (isNewGuest && currentId === guestId);
+      return [source, isMoved ? playerId : currentId];
+    }),
+  );
+}

@@ -1,3 +1,4 @@
+import { applyChanges } from "./applyChanges";
 import { getStandings, type LeagueRecords, replayLeague } from "../../../src";
 import {
   type ColumnMapping,
@@ -13,7 +14,6 @@ import {
   suggestPlayers,
 } from "../../../src/import-export";
 import { buildRecords, createSeededRandom } from "../../support";
-import { applyChanges } from "./applyChanges";
 
 declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 
@@ -63,7 +63,7 @@ export function importHistory(
   const preview = previewImport(history, records, CLOCK);
   const plan = planImport(preview, records, {
     playerMapping: suggestPlayers(preview, records, null),
-    outsiders: new Set(),
+    groupPlayers: null,
     shouldArchiveVisitors: false,
     ...choices,
   });

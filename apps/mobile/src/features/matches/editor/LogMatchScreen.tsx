@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useCurrentLeague } from "@/features/league-home/useCurrentLeague";
 import { NotFoundScreen } from "@/features/navigation/NotFoundScreen";
+import { StepHeader } from "@/features/navigation/StepHeader";
 import { useDiscardGuard } from "@/features/navigation/useDiscardGuard";
 import { useGoBack } from "@/features/navigation/useGoBack";
 import { useUserId } from "@/sync";
@@ -11,7 +12,7 @@ import { useToast } from "@/ui/Toast";
 
 import { getEditRefusalCode } from "../matchAccess";
 import { MatchUnavailableScreen } from "../MatchUnavailableScreen";
-import { EditorHeader } from "./EditorHeader";
+import { EDITOR_STEPS } from "./editorState";
 import type { LogMatchParams } from "./editorState";
 import { GameStep } from "./GameStep";
 import { PlayersStep } from "./PlayersStep";
@@ -54,7 +55,14 @@ function Editor({ params }: { params: LogMatchParams }): ReactElement {
     leaveForm(goBack);
   }
 
-  const header = <EditorHeader editor={editor} onCancel={goBack} />;
+  const header = (
+    <StepHeader
+      steps={EDITOR_STEPS}
+      step={editor.step}
+      setStep={editor.setStep}
+      onCancel={goBack}
+    />
+  );
   return (
     <>
       {editor.step === "game" && <GameStep editor={editor} header={header} />}

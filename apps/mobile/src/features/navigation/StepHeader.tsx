@@ -10,23 +10,28 @@ import { Text } from "@/ui/Text";
 import { TopBar } from "@/ui/TopBar";
 import { Touchable } from "@/ui/Touchable";
 
-import { EDITOR_STEPS } from "./editorState";
-import type { MatchEditor } from "./useMatchEditor";
-
-interface EditorHeaderProps {
-  editor: MatchEditor;
+interface StepHeaderProps<Step> {
+  steps: readonly Step[];
+  step: Step;
+  /** Goes back a step. Android's back button does so too. */
+  setStep(step: Step): void;
   onCancel(): void;
 }
 
-export function EditorHeader({ editor, onCancel }: EditorHeaderProps): ReactElement {
+/** The top bar of a form that takes several steps. */
+export function StepHeader<Step extends string>({
+  steps,
+  step,
+  setStep,
+  onCancel,
+}: StepHeaderProps<Step>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { step, setStep } = editor;
-  const stepIndex = EDITOR_STEPS.indexOf(step);
-  const previousStep = EDITOR_STEPS[stepIndex - 1];
+  const stepIndex = steps.indexOf(step);
+  const previousStep = steps[stepIndex - 1];
   const progress = t("matches.editor.step", {
     step: stepIndex + 1,
-    stepCount: EDITOR_STEPS.length,
+    stepCount: steps.length,
   });
 
   useEffect(() => {
@@ -60,7 +65,7 @@ export function EditorHeader({ editor, onCancel }: EditorHeaderProps): ReactElem
         )}
       </TopBar>
       <Row gap={1} accessible role="progressbar" aria-label={progress}>
-        {EDITOR_STEPS.map((name, index) => (
+        {steps.map((name, index) => (
           <View key={name} style={[styles.segment, index <= stepIndex && styles.reached]} />
         ))}
       </Row>

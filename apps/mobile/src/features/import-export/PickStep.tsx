@@ -1,0 +1,82 @@
+import type { EarlierImport, ImportFile } from "@palmares/core/import-export";
+import { useRouter } from "expo-router";
+import ChartColumn from "lucide-react-native/icons/chart-column";
+import FileUp from "lucide-react-native/icons/file-up";
+import Table from "lucide-react-native/icons/table";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { Heading } from "@/ui/Heading";
+import { Icon } from "@/ui/Icon";
+import { ListRow } from "@/ui/ListRow";
+import { Notice } from "@/ui/Notice";
+import { Screen } from "@/ui/Screen";
+import { Section } from "@/ui/Section";
+
+import { EarlierImports } from "./EarlierImports";
+import { useFilePicker } from "./useFilePicker";
+import { LeagueTopBar } from "../league-home/LeagueTopBar";
+import { useCurrentLeague } from "../league-home/useCurrentLeague";
+
+export type HistoryFile = Exclude<ImportFile, { kind: "backup" }>;
+
+interface PickStepProps {
+  onRead(file: HistoryFile, fileName: string): void;
+  onUndo(earlierImport: EarlierImport): void;
+}
+
+export function PickStep({ onRead, onUndo }: PickStepProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { isLocal } = useCurrentLeague();
+  const [isBackup, setIsBackup] = useState(false);
+  const { pickFile, isBusy, errorMessage } = useFilePicker((file, fileName) => {
+    if (file.kind === "backup") setIsBackup(true);
+    else onRead(file, fileName);
+  });
+  const restoreAction = {
+    label: t("importExport.restore.title"),
+    onPress: () => router.push("/restore"),
+  };
+
+  const footer = (
+    <>
+      {errorMessage && <Notice tone="error" message={errorMessage} />}
+      {isBackup && !errorMessage && (
+        <Notice
+          message={t("importExport.pick.backup")}
+          action={isLocal ? undefined : restoreAction}
+        />
+      )}
+      <Button
+        icon={FileUp}
+        label={t("importExport.pick.action")}
+        isLoading={isBusy}
+        onPress={pickFile}
+      />
+    </>
+  );
+  return (
+    <Screen header={<LeagueTopBar />} footer={footer}>
+      <Heading title={t("importExport.pick.title")} subtitle={t("importExport.pick.message")} />
+      <Section title={t("importExport.pick.formats")} gap={2}>
+        <Card isFramed>
+          <ListRow
+            leading={<Icon icon={ChartColumn} size={26} />}
+            title={t("importExport.pick.bgStats")}
+            subtitle={t("importExport.pick.bgStatsHelp")}
+          />
+          <ListRow
+            leading={<Icon icon={Table} size={26} />}
+            title={t("importExport.pick.csv")}
+            subtitle={t("importExport.pick.csvHelp")}
+            hasDivider={false}
+          />
+        </Card>
+      </Section>
+      <EarlierImports onUndo={onUndo} />
+    </Screen>
+  );
+}

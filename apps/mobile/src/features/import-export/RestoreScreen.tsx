@@ -1,0 +1,100 @@
+import {
+  type Backup,
+  createRestoreChanges,
+  type RestoreOptions,
+} from "@palmares/core/import-export";
+import { Redirect } from "expo-router";
+import ArchiveRestore from "lucide-react-native/icons/archive-restore";
+import FileUp from "lucide-react-native/icons/file-up";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useServices } from "@/services/context";
+import { useAccount, useLeagues } from "@/sync";
+import { Button } from "@/ui/Button";
+import { EmptyState } from "@/ui/EmptyState";
+import { Notice } from "@/ui/Notice";
+import { Screen } from "@/ui/Screen";
+import { TopBar } from "@/ui/TopBar";
+
+import { ProgressScreen } from "./ProgressScreen";
+import { RestoreForm } from "./RestoreForm";
+import { useBatchedSave } from "./useBatchedSave";
+import { useFilePicker } from "./useFilePicker";
+import { useGoBack } from "../navigation/useGoBack";
+
+function PickBackup({
+  onRead,
+  onCancel,
+}: {
+  onRead(backup: Backup): void;
+  onCancel(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const isLocal = useAccount().status === "local";
+  const isLocalLimitReached = useLeagues().length > 0 && isLocal;
+  const [isOtherFile, setIsOtherFile] = useState(false);
+  const { pickFile, isBusy, errorMessage } = useFilePicker((file) => {
+    if (file.kind === "backup") onRead(file.backup);
+    else setIsOtherFile(true);
+  });
+  const problem = errorMessage ?? (isOtherFile ? t("importExport.restore.notBackup") : null);
+
+  const footer = !isLocalLimitReached && (
+    <>
+      {problem && <Notice tone="error" message={problem} />}
+      <Button
+        icon={FileUp}
+        label={t("importExport.pick.action")}
+        isLoading={isBusy}
+        onPress={pickFile}
+      />
+    </>
+  );
+  return (
+    <Screen
+      header={<TopBar backLabel={t("common.cancel")} hasBackIcon={false} onBack={onCancel} />}
+      footer={footer}
+    >
+      <EmptyState
+        icon={ArchiveRestore}
+        title={t("importExport.restore.title")}
+        message={t(
+          isLocalLimitReached ? "leagues.list.localNotice" : "importExport.restore.message",
+        )}
+      />
+    </Screen>
+  );
+}
+
+export function RestoreScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { getTime, createId } = useServices();
+  const goBack = useGoBack("/leagues");
+  const { progress, startSave } = useBatchedSave();
+  const [backup, setBackup] = useState<Backup | null>(null);
+  const [restoredLeagueId, setRestoredLeagueId] = useState<string | null>(null);
+
+  function restoreLeague(source: Backup, options: RestoreOptions): void {
+    const leagueId = options.league.id;
+    startSave({
+      leagueId,
+      changes: createRestoreChanges(source, options, { nowMs: getTime(), createId }),
+      matchCount: source.matches.length,
+      onSaved: () => setRestoredLeagueId(leagueId),
+    });
+  }
+
+  if (progress) {
+    return (
+      <ProgressScreen
+        title={t("importExport.progress.restoring")}
+        progress={progress}
+        onClose={goBack}
+      />
+    );
+  }
+  if (restoredLeagueId) return <Redirect href={`/league/${restoredLeagueId}/standings`} />;
+  if (!backup) return <PickBackup onRead={setBackup} onCancel={goBack} />;
+  return <RestoreForm backup={backup} onRestore={(options) => restoreLeague(backup, options)} />;
+}
