@@ -19,3 +19,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 jest
   .requireActual("@react-native/jest-preset/jest/MockNativeMethods")
   .default.measureInWindow.mockImplementation((callback) => callback(0, 0, 200, 48));
+
+// expo-router's testing library installs Reanimated's own mock, which lacks this hook.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => true,
+}));
