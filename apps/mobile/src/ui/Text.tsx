@@ -31,4 +31,4 @@ export function Text({
 }
 
 // Text in a row wraps instead of pushing its siblings off the screen.
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });
+const styles = StyleSheet.create({ text: { flexShrink: 1, maxWidth: "100%" } });

@@ -16,7 +16,7 @@ export const settings: Translation<"settings"> = {
   },
   language: {
     title: "Idioma",
-    system: "Del sistema",
+    system: "Sistema",
     en: "English",
     es: "Español",
   },
