@@ -61,7 +61,7 @@ function PodiumStep({ entry }: { entry: PodiumEntry }): ReactElement {
         <Text
           variant="itemTitle"
           align="center"
-          numberOfLines={4}
+          numberOfLines={5}
           maxFontSizeMultiplier={1.3}
           style={entry.name.length > MAX_FULL_SIZE_NAME_LENGTH && styles.longName}
         >
