@@ -12,8 +12,7 @@ import { useToast } from "@/ui/Toast";
 
 import { getEditRefusalCode } from "../matchAccess";
 import { MatchUnavailableScreen } from "../MatchUnavailableScreen";
-import { EDITOR_STEPS } from "./editorState";
-import type { LogMatchParams } from "./editorState";
+import { EDITOR_STEPS, type LogMatchParams } from "./editorState";
 import { GameStep } from "./GameStep";
 import { PlayersStep } from "./PlayersStep";
 import { ResultStep } from "./ResultStep";
