@@ -1,7 +1,7 @@
-import { pushChanges } from "../apps/mobile/dev/demo/apiClient";
-import { buildLeagueScenario, repeatMatch } from "../apps/mobile/test/players/buildLeagueScenario";
 import { createAccount } from "./support/accounts";
 import { expect, restoreSession, test } from "./support/fixtures";
+import { pushChanges } from "../apps/mobile/dev/demo/apiClient";
+import { buildLeagueScenario, repeatMatch } from "../apps/mobile/test/players/buildLeagueScenario";
 
 const MARTA_WINS = { order: ["Marta", "Diego"] };
 

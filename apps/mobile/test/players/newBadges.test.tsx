@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { advanceTime } from "../support/renderApp";
 import { buildLeagueScenario, repeatMatch } from "./buildLeagueScenario";
 import { renderScenario } from "./renderScenario";
+import { advanceTime } from "../support/renderApp";
 
 const scenario = buildLeagueScenario(repeatMatch(2, { order: ["Marta", "Diego"] }));
 

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
-import { createThemedStyles, getSpace } from "@/theme";
+import { getSpace } from "@/theme";
 import { Column, Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
-import { Touchable } from "@/ui/Touchable";
+import { TouchableRow } from "@/ui/TouchableRow";
 
 interface HighlightRowProps {
   label: string;
@@ -20,9 +21,8 @@ export function HighlightRow({
   leading,
   onPress,
 }: HighlightRowProps): ReactElement {
-  const styles = useStyles();
   return (
-    <Touchable aria-label={`${label}: ${title}, ${detail}`} onPress={onPress} style={styles.row}>
+    <TouchableRow accessibilityLabel={`${label}: ${title}, ${detail}`} onPress={onPress}>
       {leading}
       <Column fill>
         <Text variant="label" color="textMuted">
@@ -35,18 +35,10 @@ export function HighlightRow({
           </Text>
         </Row>
       </Column>
-    </Touchable>
+    </TouchableRow>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: getSpace(3),
-    paddingVertical: getSpace(2.5),
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
+const styles = StyleSheet.create({
   line: { columnGap: getSpace(2) },
-}));
+});

@@ -2,12 +2,12 @@ import type { Rivalry } from "@palmares/core";
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
-import { createThemedStyles, getSpace } from "@/theme";
 import { GameTile } from "@/ui/GameTile";
 import { Column, Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
-import { Touchable } from "@/ui/Touchable";
+import { TouchableRow } from "@/ui/TouchableRow";
 
 import { HeadToHeadBar } from "./HeadToHeadBar";
 import type { PlayerPair } from "./playerPair";
@@ -22,7 +22,6 @@ interface RivalryGameRowProps {
 
 export function RivalryGameRow({ pair, record }: RivalryGameRowProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const router = useRouter();
   const leagueId = useCurrentLeague().records.league.id;
   const getPlayer = usePlayerDirectory();
@@ -35,10 +34,9 @@ export function RivalryGameRow({ pair, record }: RivalryGameRowProps): ReactElem
     tied: record.tiedCount,
   });
   return (
-    <Touchable
-      aria-label={`${game.name}: ${recordLabel}`}
+    <TouchableRow
+      accessibilityLabel={`${game.name}: ${recordLabel}`}
       onPress={() => router.push(`/league/${leagueId}/game/${record.gameId}`)}
-      style={styles.row}
     >
       <GameTile game={game} size={40} />
       <Column gap={1} fill>
@@ -50,18 +48,10 @@ export function RivalryGameRow({ pair, record }: RivalryGameRowProps): ReactElem
         </Row>
         <HeadToHeadBar pair={pair} record={record} height={4} />
       </Column>
-    </Touchable>
+    </TouchableRow>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: getSpace(3),
-    paddingVertical: getSpace(2.5),
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
+const styles = StyleSheet.create({
   score: { flexShrink: 0 },
-}));
+});

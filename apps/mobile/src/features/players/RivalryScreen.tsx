@@ -20,10 +20,13 @@ import { useGoBack } from "../navigation/useGoBack";
 export function RivalryScreen({ playerId, opponentId }: Partial<PlayerPair>): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
-  const { replay, records } = useCurrentLeague();
+  const { replay, records, currentPlayer } = useCurrentLeague();
   const getPlayer = usePlayerDirectory();
   const goBack = useGoBack(`/league/${records.league.id}/standings`);
-  const [requestedPair, setRequestedPair] = useState<Partial<PlayerPair>>({ playerId, opponentId });
+  const [requestedPair, setRequestedPair] = useState<Partial<PlayerPair>>({
+    playerId: playerId ?? currentPlayer?.id,
+    opponentId,
+  });
 
   const candidateIds = getStandings(replay).map(({ player }) => player.id);
   const pair = resolvePlayerPair(replay, candidateIds, requestedPair);

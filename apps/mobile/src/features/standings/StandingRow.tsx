@@ -2,14 +2,14 @@ import type { Standing } from "@palmares/core";
 import { useRouter } from "expo-router";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useFormatter } from "@/i18n/format";
-import { createThemedStyles, getSpace, medalColors } from "@/theme";
+import { getSpace, medalColors } from "@/theme";
 import { Column, Row } from "@/ui/Layout";
 import { formatSigned, SignedNumber } from "@/ui/SignedNumber";
 import { Text } from "@/ui/Text";
-import { Touchable } from "@/ui/Touchable";
+import { TouchableRow } from "@/ui/TouchableRow";
 
 import { PlayerAvatar } from "../members/PlayerAvatar";
 import { usePlayerDirectory } from "../members/playerDirectory";
@@ -22,7 +22,6 @@ function StandingRowContent({ standing }: StandingRowProps): ReactElement {
   const { player, rank, rating, ratingChange, matchesPlayed, winRate, podiumCounts } = standing;
   const { t } = useTranslation();
   const { formatOrdinal, formatPercent } = useFormatter();
-  const styles = useStyles();
   const router = useRouter();
   const isLargeText = useWindowDimensions().fontScale > 1;
   const { name } = usePlayerDirectory()(player.id);
@@ -42,10 +41,9 @@ function StandingRowContent({ standing }: StandingRowProps): ReactElement {
   ];
 
   return (
-    <Touchable
-      aria-label={labelParts.filter(Boolean).join(", ")}
+    <TouchableRow
+      accessibilityLabel={labelParts.filter(Boolean).join(", ")}
       onPress={() => router.push(`/league/${player.leagueId}/player/${player.id}`)}
-      style={styles.row}
     >
       <Text variant="smallValue" color="accentText" maxFontSizeMultiplier={1.3} style={styles.rank}>
         {rank ?? "–"}
@@ -68,12 +66,11 @@ function StandingRowContent({ standing }: StandingRowProps): ReactElement {
           {matchesPlayed > 0 && <MedalCounts counts={podiumCounts} />}
         </Row>
       </Column>
-    </Touchable>
+    </TouchableRow>
   );
 }
 
 function MedalCounts({ counts }: { counts: readonly number[] }): ReactElement {
-  const styles = useStyles();
   return (
     <Row gap={1.5}>
       {medalColors.map((backgroundColor, index) => (
@@ -105,17 +102,9 @@ function arePropsEqual(
 
 export const StandingRow = memo(StandingRowContent, arePropsEqual);
 
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: getSpace(2.5),
-    paddingVertical: getSpace(2.5),
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
+const styles = StyleSheet.create({
   rank: { minWidth: getSpace(4), flexShrink: 0 },
   line: { columnGap: getSpace(2) },
   trailing: { marginLeft: "auto" },
   medal: { width: 8, height: 8, borderRadius: 4 },
-}));
+});
