@@ -1,3 +1,5 @@
+import { createAccount } from "./support/accounts";
+import { expect, restoreSession, test } from "./support/fixtures";
 import { joinLeague, pullLeague, pushChanges } from "../apps/mobile/dev/demo/apiClient";
 import {
   buildGameSave,
@@ -6,8 +8,6 @@ import {
   buildMatchSave,
   buildResults,
 } from "../apps/mobile/dev/demo/changeBuilders";
-import { createAccount } from "./support/accounts";
-import { expect, restoreSession, test } from "./support/fixtures";
 
 const HOUR_MS = 60 * 60 * 1000;
 

@@ -1,0 +1,268 @@
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+
+import {
+  addChampionship,
+  getButton,
+  getLeagueId,
+  pressButtons,
+  readLatestMatch,
+  readStoredLeague,
+  renderResultStep,
+} from "./matchScreens";
+import { buildRoundClose } from "../../dev/demo/changeBuilders";
+import { buildLeagueScenario } from "../players/buildLeagueScenario";
+import { renderScenario } from "../players/renderScenario";
+import { renderApp } from "../support/renderApp";
+
+const PAIR = ["Marta", "Diego"];
+
+function enterScores(scoresByName: Record<string, string>) {
+  for (const [name, text] of Object.entries(scoresByName)) {
+    fireEvent.changeText(screen.getByLabelText(`Score: ${name}`), text);
+  }
+}
+
+function readPositions(services) {
+  return readLatestMatch(services).results.map(({ position }) => position);
+}
+
+describe("the result", () => {
+  test("saves taps and ties as positions", async () => {
+    const { user, services } = await renderResultStep();
+
+    await pressButtons(user, ["Priya"]);
+    await user.press(screen.getByRole("checkbox", { name: "Tie: Tom" }));
+    await pressButtons(user, [/^Marta/, "Save match"]);
+
+    expect(readPositions(services)).toEqual([2, 3, 1, 1]);
+  });
+
+  test("asks for a winner instead of saving", async () => {
+    const { user } = await renderResultStep();
+
+    await pressButtons(user, ["Save match"]);
+
+    expect(screen.getByText("Tap the winner, or enter every score.")).toBeOnTheScreen();
+  });
+
+  test("types signs with the keys above the number pad", async () => {
+    const { user, services } = await renderResultStep(PAIR);
+    const input = screen.getByLabelText("Score: Marta");
+    fireEvent(input, "focus");
+
+    await pressButtons(user, ["Minus"]);
+    fireEvent.changeText(input, `${input.props.value}4,5`);
+    await pressButtons(user, ["Plus"]);
+    fireEvent.changeText(input, `${input.props.value}2`);
+    await pressButtons(user, ["Diego", "Save match"]);
+
+    expect(readLatestMatch(services).results.map(({ score }) => score)).toEqual([-2.5, null]);
+  });
+
+  test("remembers that the lowest score wins", async () => {
+    const { user } = await renderResultStep(PAIR);
+    await user.press(screen.getByRole("radio", { name: "Lowest wins" }));
+    await pressButtons(user, ["Marta", "Save match", "Rematch"]);
+
+    enterScores({ Marta: "31", Diego: "8" });
+
+    expect(getButton("Diego, 1st")).toBeOnTheScreen();
+  });
+
+  test("saves chosen teams", async () => {
+    const { user, services } = await renderResultStep();
+
+    await user.press(screen.getByRole("checkbox", { name: "Teams" }));
+    await user.press(
+      within(screen.getByLabelText("Team of Diego")).getByRole("radio", { name: "A" }),
+    );
+    await pressButtons(user, ["Done", "Team B, Tom", "Save match"]);
+
+    expect(readPositions(services)).toEqual([2, 2, 2, 1]);
+  });
+
+  test("asks before another format clears typed scores", async () => {
+    const { user } = await renderResultStep(PAIR);
+    enterScores({ Marta: "31" });
+
+    await user.press(screen.getByRole("checkbox", { name: "Co-op" }));
+
+    expect(screen.getByText("Clear the scores?")).toBeOnTheScreen();
+    expect(screen.getByDisplayValue("31", { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test("saves a cooperative loss without rating it", async () => {
+    const { user, services } = await renderResultStep();
+
+    await user.press(screen.getByRole("checkbox", { name: "Co-op" }));
+    await user.press(screen.getByRole("radio", { name: "We lost" }));
+    await pressButtons(user, ["Save match"]);
+
+    expect(screen.getByRole("heading", { name: "Lost together" })).toBeOnTheScreen();
+    expect(readLatestMatch(services)).toMatchObject({ isRated: false, isCooperativeWin: false });
+  });
+});
+
+describe("optional details", () => {
+  test("saves the date, duration, note and the unrated mark", async () => {
+    const { user, services } = await renderResultStep(PAIR);
+    const playedAt = "2026-06-10T20:00:00.000Z";
+
+    await user.press(screen.getByRole("checkbox", { name: "Unrated" }));
+    await pressButtons(user, ["Marta", "Today, now"]);
+    fireEvent.changeText(screen.getByLabelText("Date and time"), playedAt);
+    await pressButtons(user, ["Done", "Duration", "45 min", "Note"]);
+    fireEvent.changeText(screen.getByPlaceholderText(/comeback/), "Teaching game");
+    await pressButtons(user, ["Done", "Save match"]);
+
+    expect(readLatestMatch(services)).toMatchObject({
+      playedAt,
+      durationMin: 45,
+      note: "Teaching game",
+      isRated: false,
+    });
+  });
+
+  test("refuses a duration past the limit", async () => {
+    const { user } = await renderResultStep(PAIR);
+    await pressButtons(user, ["Duration"]);
+
+    fireEvent.changeText(screen.getByLabelText("Minutes"), "10081");
+    await pressButtons(user, ["Done"]);
+
+    expect(screen.getByText("Enter whole minutes, from 1 to 10,080.")).toBeOnTheScreen();
+  });
+
+  test("preselects the round of a link and its game", async () => {
+    const scenario = buildLeagueScenario([{ order: PAIR, game: "Azul" }]);
+    const [roundId] = addChampionship(scenario).roundIds;
+    const { user, services } = await renderScenario(scenario, `log?roundId=${roundId}`);
+
+    await pressButtons(user, ["Continue", "Marta", "Save match"]);
+
+    expect(readLatestMatch(services)).toMatchObject({ roundId, gameId: scenario.gameIds.Catan });
+  });
+
+  test("offers only open rounds", async () => {
+    const scenario = buildLeagueScenario([{ order: PAIR }]);
+    const { championshipId, roundIds } = addChampionship(scenario);
+    scenario.changes.push(
+      buildRoundClose(getLeagueId(scenario), { championshipId, roundId: roundIds[0] }),
+    );
+    const { user } = await renderScenario(scenario, `log?rematchOf=${scenario.matchIds[0]}`);
+
+    await pressButtons(user, ["Championship round"]);
+
+    expect(screen.getByText("Winter Cup · Final")).toBeOnTheScreen();
+    expect(screen.queryByText("Winter Cup · Opening")).toBeNull();
+  });
+});
+
+describe("saving", () => {
+  test("saves once on a double tap", async () => {
+    const { user, services } = await renderResultStep(PAIR, { account: "signedIn" });
+    await pressButtons(user, ["Marta"]);
+    const { pendingCount } = readStoredLeague(services);
+    const button = getButton("Save match");
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(readStoredLeague(services).unsyncedChanges).toHaveLength(pendingCount + 1);
+  });
+
+  test("asks before saving the same result twice", async () => {
+    const { user, services } = await renderResultStep(PAIR);
+    await pressButtons(user, ["Marta", "Save match", "Rematch", "Marta", "Save match"]);
+    expect(readStoredLeague(services).records.matches).toHaveLength(2);
+
+    await pressButtons(user, ["Save anyway"]);
+
+    expect(readStoredLeague(services).records.matches).toHaveLength(3);
+  });
+
+  test("keeps the entry and says so when storage is full", async () => {
+    const { user, services } = await renderResultStep(PAIR);
+    for (const storage of services.storages.values()) {
+      storage.set = () => {
+        throw new Error("disk full");
+      };
+    }
+
+    await pressButtons(user, ["Marta", "Save match"]);
+
+    expect(screen.getByText(/Free some space/)).toBeOnTheScreen();
+    expect(getButton("Marta, 1st")).toBeOnTheScreen();
+  });
+});
+
+describe("the saved screen", () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test("counts each rating up to its new value", async () => {
+    jest
+      .spyOn(jest.requireMock("react-native-reanimated"), "useReducedMotion")
+      .mockReturnValue(false);
+    const { user } = await renderResultStep(PAIR);
+
+    await pressButtons(user, ["Marta", "Save match"]);
+
+    expect(screen.getByText("1016 → 1016")).toBeOnTheScreen();
+    expect(await screen.findByText("1016 → 1031", {}, { timeout: 5000 })).toBeOnTheScreen();
+  });
+
+  test("shows the new ratings at once with reduced motion", async () => {
+    const { user } = await renderResultStep(PAIR);
+
+    await pressButtons(user, ["Marta", "Save match"]);
+
+    expect(screen.getByText("1016 → 1031")).toBeOnTheScreen();
+  });
+
+  test("names the streak that the match extended", async () => {
+    const { user } = await renderResultStep(PAIR);
+
+    await pressButtons(user, ["Marta", "Save match"]);
+
+    expect(screen.getByText("2 wins in a row")).toBeOnTheScreen();
+  });
+});
+
+describe("the draft", () => {
+  async function reopenEditor({ app, services, scenario }) {
+    app.unmount();
+    return renderApp({ services, url: `${scenario.leagueUrl}/log` });
+  }
+
+  test("survives the app being closed", async () => {
+    const rendered = await renderResultStep();
+    await pressButtons(rendered.user, ["Priya"]);
+    enterScores({ Tom: "12+" });
+
+    await reopenEditor(rendered);
+
+    expect(screen.getByText("This is where you left off.")).toBeOnTheScreen();
+    expect(getButton("Priya, 1st")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Score: Tom")).toHaveDisplayValue("12");
+  });
+
+  test("is gone once the match is saved", async () => {
+    const rendered = await renderResultStep();
+    await pressButtons(rendered.user, ["Priya", "Save match"]);
+
+    await reopenEditor(rendered);
+
+    expect(screen.getByText("What did you play?")).toBeOnTheScreen();
+  });
+
+  test("is discarded only after a question", async () => {
+    const { user } = await renderScenario(buildLeagueScenario([{ order: PAIR }]), "standings");
+    await pressButtons(user, ["Log match", /last on/, "Continue", "Marta", "Cancel"]);
+
+    await pressButtons(user, ["Discard", "Log match"]);
+
+    expect(screen.getByText("What did you play?")).toBeOnTheScreen();
+  });
+});
