@@ -2,7 +2,6 @@ import { randomInt, randomUUID } from "node:crypto";
 import { openAsBlob } from "node:fs";
 import path from "node:path";
 
-
 import type { KeyValueStorage } from "@/services/types";
 import { AccountManager } from "@/sync/AccountManager";
 import type { ChangeInput } from "@/sync/changes";

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 
-
 import type { ChangeInput } from "@/sync/changes";
 import { getMatchFields } from "@/sync/recordFields";
 import type { DeviceMatch } from "@/sync/viewTypes";

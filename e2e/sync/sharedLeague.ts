@@ -2,7 +2,6 @@ import { getMatchFields } from "@/sync/recordFields";
 import type { LeagueView } from "@/sync/viewTypes";
 import { getStandings } from "@palmares/core";
 
-
 import { NodeDevice } from "./NodeDevice";
 import {
   type ApiSession,

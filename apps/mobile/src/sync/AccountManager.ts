@@ -12,7 +12,12 @@ import {
   SIGNED_OUT_SCOPE,
 } from "@/storage/scopes";
 
-import { findLocalLeague, isMoveInterrupted, LOCAL_USER_ID, moveLocalLeague } from "./localLeague";
+import {
+  findLocalLeague,
+  LOCAL_USER_ID,
+  moveLocalLeague,
+  resumeInterruptedMove,
+} from "./localLeague";
 import type { SyncServices } from "./services";
 import { Session, type SessionOptions } from "./Session";
 
@@ -66,7 +71,7 @@ export class AccountManager {
   signOut = async (): Promise<void> => {
     const { account, session } = this.state.getState();
     // The session reads its token now, before the keychain is cleared.
-    await session.options.credentials.getToken();
+    await session.options.credentials.getToken().catch(() => null);
     this.switchAccount(SIGNED_OUT);
     if (account.status === "signedIn") {
       // With no connection the server's session is left to expire.
@@ -142,7 +147,7 @@ export class AccountManager {
       credentials: { getToken, onUnauthorized: () => this.expireSession(session) },
     };
     const session: Session = new Session(this.services, options, previous);
-    if (isMoveInterrupted(this.services, session)) moveLocalLeague(this.services, session);
+    resumeInterruptedMove(this.services, session);
     const localLeagueName = isLocal ? null : (findLocalLeague(this.services)?.name ?? null);
     return { account, session, localLeagueName };
   }

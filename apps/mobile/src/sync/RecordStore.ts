@@ -102,19 +102,24 @@ export class RecordStore {
     this.publish([leagueId]);
   }
 
-  /** Hides the league and drops its unsynced changes. `eraseLeague` removes its records. */
+  /**
+   * Drops the league's unsynced changes and photos. While the pull cursor still holds the league it
+   * is only hidden, since a rejoin would bring just the records after the cursor.
+   */
   discardLeague(leagueId: string): void {
     const league = this.findLeague(leagueId);
     if (!league) return;
-    const photos = this.getView(leagueId)?.records.photos ?? [];
     league.updateState({ isDiscarded: true });
+    for (const { change } of league.outbox.getAll()) this.removePhotoFile(change);
     league.outbox.clear();
-    for (const photo of photos) this.options.files.remove(getPhotoPath(photo.id));
-    if (this.options.isLocal) this.eraseLeague(league);
+    if (this.options.isLocal || league.getState().readOnlyReason) this.eraseLeague(league);
     this.publish([leagueId]);
   }
 
   eraseLeague(league: LeagueStorage): void {
+    for (const { id } of league.getTable("photos").getAll()) {
+      this.options.files.remove(getPhotoPath(id));
+    }
     league.erase();
     this.leagues.delete(league.leagueId);
     this.builders.delete(league.leagueId);
@@ -156,9 +161,11 @@ export class RecordStore {
   private discardBlocked(league: LeagueStorage, changeId: string): void {
     const discarded = findDiscardedChanges(league, changeId);
     this.removeQueued(league, discarded);
-    for (const { change } of discarded) {
-      if (change.type === "photo.add") this.options.files.remove(getPhotoPath(change.record.id));
-    }
+    for (const { change } of discarded) this.removePhotoFile(change);
+  }
+
+  private removePhotoFile(change: ChangeInput): void {
+    if (change.type === "photo.add") this.options.files.remove(getPhotoPath(change.record.id));
   }
 
   /** Deleting a match or photo that the server refused has nothing to tell the server. */

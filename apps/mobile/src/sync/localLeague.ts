@@ -21,10 +21,6 @@ export function findLocalLeague(services: SyncServices): League | undefined {
   return getStoredLeagueIds(storage).flatMap((id) => getLeagueTable(storage, id).getAll())[0];
 }
 
-export function isMoveInterrupted(services: SyncServices, target: Session): boolean {
-  return services.openStorage(LOCAL_SCOPE).getString(MOVE_TARGET_KEY) === target.options.scope;
-}
-
 /**
  * Queues the local league in the outbox of `target`, then erases the local copy. It is synchronous,
  * so nothing is pushed before it ends and a run that a crash interrupted can start over.
@@ -53,4 +49,13 @@ export function moveLocalLeague(services: SyncServices, target: Session): void {
     throw error;
   }
   target.store.publish();
+}
+
+export function resumeInterruptedMove(services: SyncServices, target: Session): void {
+  if (services.openStorage(LOCAL_SCOPE).getString(MOVE_TARGET_KEY) !== target.options.scope) return;
+  try {
+    moveLocalLeague(services, target);
+  } catch {
+    // Full storage must not stop the app from starting. The local league is intact.
+  }
 }

@@ -50,8 +50,8 @@ function applyRemoval({ leagueId, reason }: LeagueRemoval, { store }: PullContex
   const view = store.getView(leagueId);
   const hasUnsyncedData =
     league.outbox.getAll().length > 0 || (view !== undefined && getUnsentPhotos(view).length > 0);
-  league.updateState({ readOnlyReason: reason });
-  if (reason !== "unknown" && !hasUnsyncedData) store.discardLeague(leagueId);
+  const isDiscarded = league.getState().isDiscarded || (reason !== "unknown" && !hasUnsyncedData);
+  league.updateState({ readOnlyReason: reason, isDiscarded });
 }
 
 /** After a restore, a confirmed league that the server did not send is one that it has lost. */

@@ -38,7 +38,12 @@ export function selectBatch(league: LeagueStorage): Change[] {
  */
 export async function sendBatch(api: ApiClient, changes: Change[]): Promise<PushResponse> {
   try {
-    return await unwrapResponse(api.POST("/sync/push", { body: { changes } }));
+    const response = await unwrapResponse(api.POST("/sync/push", { body: { changes } }));
+    // A change with no result would be pushed again at once, without end.
+    if (changes.some(({ changeId }, index) => response.results[index]?.changeId !== changeId)) {
+      throw new Error(`Push results do not match the ${changes.length} changes sent`);
+    }
+    return response;
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     const { code } = error;

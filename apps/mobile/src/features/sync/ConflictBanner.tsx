@@ -1,4 +1,3 @@
-import { isMatchInFinishedSeason } from "@palmares/core";
 import GitCompareArrows from "lucide-react-native/icons/git-compare-arrows";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,6 +17,7 @@ import { useMatchDifferences } from "./useMatchDifferences";
 import { useRevisions } from "./useRevisions";
 import { useCurrentLeague } from "../league-home/useCurrentLeague";
 import { useSaveLeagueChanges } from "../league-home/useSaveLeagueChanges";
+import { getEditRefusalCode } from "../matches/matchAccess";
 
 /** Renders nothing unless the match was edited on two devices at once. */
 export function ConflictBanner({ matchId }: { matchId: string }): ReactElement | null {
@@ -28,15 +28,14 @@ export function ConflictBanner({ matchId }: { matchId: string }): ReactElement |
 function ConflictCard({ match }: { match: DeviceMatch }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isOwner, readOnlyReason, records } = useCurrentLeague();
-  const userId = useUserId();
+  const refusalCode = getEditRefusalCode(useCurrentLeague(), match, useUserId());
   const saveChanges = useSaveLeagueChanges();
   const getDifferences = useMatchDifferences();
   const { data, isError, isPending } = useRevisions(match.id);
 
   const otherVersion = data?.find(({ action }) => action === "conflict")?.replacedVersion;
   const missingKey = isError ? "needsConnection" : isPending ? "loading" : "unavailable";
-  const canResolve = readOnlyReason === null && (isOwner || match.loggedBy === userId);
+  const canResolve = refusalCode === null || refusalCode === "season_finished";
   const dismissal = { type: "match.dismissConflict", matchId: match.id } as const;
 
   return (
@@ -64,7 +63,7 @@ function ConflictCard({ match }: { match: DeviceMatch }): ReactElement {
             label={t("sync.conflict.keep")}
             onPress={() => saveChanges([dismissal])}
           />
-          {otherVersion && !isMatchInFinishedSeason(records.championships, match) && (
+          {otherVersion && refusalCode === null && (
             <Button
               variant="secondary"
               label={t("sync.conflict.useOther")}
