@@ -13,6 +13,8 @@ interface CardFrameProps {
   children: ReactNode;
 }
 
+const MAX_FULL_SIZE_TITLE_LENGTH = 24;
+
 /** The gold frame, heading and wordmark that every card has. */
 export function CardFrame({ eyebrow, title, subtitle, children }: CardFrameProps): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +25,12 @@ export function CardFrame({ eyebrow, title, subtitle, children }: CardFrameProps
         <Text variant="label" color="accentText" align="center">
           {eyebrow}
         </Text>
-        <Text variant="screenTitle" align="center" role="heading" numberOfLines={3}>
+        <Text
+          variant={title.length > MAX_FULL_SIZE_TITLE_LENGTH ? "sheetTitle" : "screenTitle"}
+          align="center"
+          role="heading"
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </Text>
         <Text variant="caption" color="textMuted" align="center">

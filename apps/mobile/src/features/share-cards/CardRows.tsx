@@ -105,7 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
   list: { borderTopWidth: 1, borderTopColor: colors.border },
   row: { paddingVertical: getSpace(1.5), borderBottomWidth: 1, borderBottomColor: colors.border },
   rank: { minWidth: 18, flexShrink: 0 },
-  name: { flex: 1, fontSize: 16, lineHeight: 20 },
+  name: { flex: 1, minWidth: 0, fontSize: 16, lineHeight: 20 },
   figure: { flexShrink: 0, maxWidth: "30%" },
   value: { minWidth: 32 },
 }));

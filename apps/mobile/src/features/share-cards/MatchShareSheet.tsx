@@ -70,7 +70,7 @@ function MatchCard({ outcome: { match, isRated, results }, game }: MatchCardProp
       subtitle={isRated || isCooperative ? day : `${day} · ${t("matches.unrated")}`}
     >
       <Column gap={1} align="center">
-        <Laurel size={116}>
+        <Laurel size={116} color={winners.length > 0 ? "accent" : "textMuted"}>
           {soleWinnerId ? (
             <PlayerAvatar playerId={soleWinnerId} size={65} />
           ) : (

@@ -39,7 +39,12 @@ export function RoundPointsGrid({ table }: { table: ChampionshipTable }): ReactE
           <View style={styles.row} />
           {standings.map(({ playerId }) => (
             <Row key={playerId} style={styles.row}>
-              <Text variant="itemTitle" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              <Text
+                variant="itemTitle"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.name}
+              >
                 {getPlayer(playerId).name}
               </Text>
             </Row>
@@ -99,9 +104,10 @@ function ScoreCell({ score }: { score: RoundScore | null }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   names: { width: "30%" },
+  name: { fontSize: 15 },
   scores: { flexGrow: 1, flexDirection: "column" },
   row: { height: ROW_HEIGHT, borderBottomWidth: 1, borderBottomColor: colors.border },
-  cell: { flexGrow: 1, width: 39, alignItems: "center" },
+  cell: { flexGrow: 1, width: 36, alignItems: "center" },
   score: { minWidth: 30, height: 30, alignItems: "center", justifyContent: "center" },
   wonScore: {
     borderRadius: 15,

@@ -18,6 +18,7 @@ interface StandingsTableProps {
 
 // The figures stay under their column headings, which leaves the names room to scale.
 const MAX_COLUMN_FONT_SCALE = 1.2;
+const MAX_FULL_SIZE_NAME_LENGTH = 10;
 
 export function StandingsTable({ title, standings }: StandingsTableProps): ReactElement {
   const { t } = useTranslation();
@@ -72,7 +73,14 @@ function StandingRow({ standing, hasDivider }: StandingRowProps): ReactElement {
         {rank}
       </Text>
       <PlayerAvatar playerId={playerId} size={30} />
-      <Text variant="itemTitle" style={[styles.fill, styles.name]}>
+      <Text
+        variant="itemTitle"
+        style={[
+          styles.fill,
+          styles.name,
+          name.length > MAX_FULL_SIZE_NAME_LENGTH && styles.longName,
+        ]}
+      >
         {name}
       </Text>
       <Text {...figureProps} variant="caption" color="textMuted" style={styles.figure}>
@@ -109,9 +117,10 @@ const useStyles = createThemedStyles((colors) => ({
   row: { minHeight: 52, paddingVertical: getSpace(2) },
   note: { paddingVertical: getSpace(2.5) },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   rank: { minWidth: 18, flexShrink: 0 },
   name: { marginLeft: getSpace(1) },
+  longName: { fontSize: 15, lineHeight: 20 },
   figure: { flexShrink: 0, textAlign: "right" },
   points: { minWidth: 58 },
 }));
