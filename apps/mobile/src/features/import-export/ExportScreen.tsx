@@ -93,7 +93,6 @@ export function ExportScreen(): ReactElement {
   }
 
   const { mutate, isPending, isError } = useMutation({
-    networkMode: "always",
     async mutationFn() {
       await waitForPaint();
       const nowMs = getTime();

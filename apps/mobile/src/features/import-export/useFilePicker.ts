@@ -22,7 +22,6 @@ export function useFilePicker(onRead: (file: ImportFile, fileName: string) => vo
   const { t } = useTranslation();
   const { documentPicker } = useServices();
   const { mutate, isPending, error } = useMutation({
-    networkMode: "always",
     async mutationFn() {
       const pickedDocument = await documentPicker.pickDocument();
       if (!pickedDocument) return;
