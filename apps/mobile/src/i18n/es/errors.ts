@@ -41,7 +41,7 @@ export const errors: Translation<"errors"> = {
   championship_not_draft: "Ese campeonato ya ha empezado.",
   season_finished: "Esa temporada ha terminado y ya no se puede cambiar.",
   standings_outdated:
-    "Las partidas han cambiado mientras tanto. Revisa la nueva clasificación y vuelve a finalizar.",
+    "Las partidas han cambiado mientras tanto. Revisa la nueva clasificación y termina de nuevo.",
   photo_limit: "Una partida admite hasta 5 fotos.",
   invalid_image: "Ese archivo no es una foto que podamos leer.",
   image_too_large: "Esa foto es demasiado grande. El límite es de 10 MB.",
