@@ -15,7 +15,7 @@ export function StatRow({ stats }: StatRowProps): ReactElement {
   // Equal columns, three to a line, and fewer as the text grows.
   const flexBasis = `${MIN_COLUMN_PERCENT * useWindowDimensions().fontScale}%` as const;
   return (
-    <Row gap={2} align="flex-start" wrap>
+    <Row gap={1} align="flex-start" wrap>
       {stats.map(({ label, value }) => (
         <Column
           key={label}
