@@ -1,8 +1,6 @@
-import { createAccount } from "./support/accounts";
 import { expect, restoreSession, test } from "./support/fixtures";
 import { seedSmallLeague } from "./support/smallLeague";
-import { pushChanges } from "../apps/mobile/dev/demo/apiClient";
-import { buildGuestSave, buildLeagueCreate } from "../apps/mobile/dev/demo/changeBuilders";
+import { pullLeague } from "../apps/mobile/dev/demo/apiClient";
 
 const ROLL_LABEL_PATTERN = /^3d6: ([1-6]), ([1-6]), ([1-6])\. Total (\d+)$/;
 
