@@ -1,5 +1,8 @@
 import type { Page } from "@playwright/test";
 
+import { expect, restoreSession, test } from "./support/fixtures";
+import { pressButton } from "./support/pressButton";
+import { seedSmallLeague } from "./support/smallLeague";
 import { pullLeague, pushChanges } from "../apps/mobile/dev/demo/apiClient";
 import {
   buildChampionshipSave,
@@ -8,12 +11,6 @@ import {
   buildResults,
   buildRoundClose,
 } from "../apps/mobile/dev/demo/changeBuilders";
-import { expect, restoreSession, test } from "./support/fixtures";
-import { seedSmallLeague } from "./support/smallLeague";
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name }).last().click();
-}
 
 async function enterResult(page: Page, finishingOrder: string[]) {
   for (const name of ["Marta", "Diego", "Tom"]) {

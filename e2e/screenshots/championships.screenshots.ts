@@ -1,19 +1,16 @@
 import { randomUUID } from "node:crypto";
 
-import type { Locator, Page } from "@playwright/test";
+import type { Locator } from "@playwright/test";
 
 import { pullLeague, pushChanges } from "../../apps/mobile/dev/demo/apiClient";
 import { buildMatchSave, buildResults } from "../../apps/mobile/dev/demo/changeBuilders";
 import { seedDemoLeague } from "../../apps/mobile/dev/demo/seedDemoLeague";
 import { seedCrowdedLeague } from "../support/crowdedLeague";
 import { restoreSession } from "../support/fixtures";
+import { pressButton } from "../support/pressButton";
 import { expect, test } from "../support/screenshots";
 import { API_URL } from "../support/settings";
 import { seedSmallLeague } from "../support/smallLeague";
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name }).last().click();
-}
 
 function scrollToTop(locator: Locator) {
   return locator.last().evaluate((element) => element.scrollIntoView({ block: "start" }));
@@ -96,6 +93,14 @@ test("a first championship", async ({ page, t, capture, openDevice }) => {
   await memberPage.goto(`${page.url()}/edit`);
   await expect(memberPage.getByText(t("errors.not_owner"))).toBeVisible();
   await capture("championships-form-refused", memberPage);
+
+  await memberPage.goto(page.url());
+  await expect(memberPage.getByText(t("championships.draft.member"))).toBeVisible();
+  await capture("championships-draft-member", memberPage);
+
+  await memberPage.goto(`/league/${leagueId}/seasons`);
+  await expect(memberPage.getByText(t("championships.seasons.emptyTitle"))).toBeVisible();
+  await capture("championships-seasons-empty", memberPage);
 });
 
 test("12 players with long names in 20 rounds", async ({ page, t, capture }) => {

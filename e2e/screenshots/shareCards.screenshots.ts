@@ -1,18 +1,13 @@
 import { randomUUID } from "node:crypto";
 import path from "node:path";
 
-import type { Page } from "@playwright/test";
-
 import { pullLeague } from "../../apps/mobile/dev/demo/apiClient";
 import { seedDemoLeague } from "../../apps/mobile/dev/demo/seedDemoLeague";
 import { seedCrowdedLeague } from "../support/crowdedLeague";
 import { restoreSession } from "../support/fixtures";
+import { pressButton } from "../support/pressButton";
 import { test as screenshotTest } from "../support/screenshots";
 import { API_URL, ROOT_DIRECTORY } from "../support/settings";
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole("button", { name }).last().click();
-}
 
 interface Fixtures {
   /** Writes the preview as share-<name>.png, and the image that it shares as share-<name>-image.png. */

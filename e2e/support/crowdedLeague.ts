@@ -1,5 +1,6 @@
 import { MAX_ROUND_COUNT } from "@palmares/core";
 
+import { createAccount } from "./accounts";
 import { type ApiSession, pushChanges } from "../../apps/mobile/dev/demo/apiClient";
 import {
   buildChampionshipSave,
@@ -10,7 +11,6 @@ import {
   buildMatchSave,
   buildResults,
 } from "../../apps/mobile/dev/demo/changeBuilders";
-import { createAccount } from "./accounts";
 
 const GUEST_NAMES = [
   "Maximilian Alexander von Hohenlohe-Braun",

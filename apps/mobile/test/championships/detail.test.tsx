@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildLeagueScenario } from "../players/buildLeagueScenario";
-import { renderScenario } from "../players/renderScenario";
 import {
   buildChampionshipScenario,
   getStandingLabels,
   pressButtons,
 } from "./buildChampionshipScenario";
+import { buildLeagueScenario } from "../players/buildLeagueScenario";
+import { renderScenario } from "../players/renderScenario";
 
 const FIRST_MATCH = { order: ["Marta", "Diego", "Tom"], round: 1 };
 

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { buildLeagueScenario } from "../players/buildLeagueScenario";
-import { renderScenario } from "../players/renderScenario";
 import {
   buildChampionshipScenario,
   getStandingLabels,
   pressButtons,
 } from "./buildChampionshipScenario";
+import { buildLeagueScenario } from "../players/buildLeagueScenario";
+import { renderScenario } from "../players/renderScenario";
 
 function fillField(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);

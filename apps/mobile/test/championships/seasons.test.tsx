@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderScenario } from "../players/renderScenario";
-import { renderApp } from "../support/renderApp";
 import {
   buildChampionshipScenario,
   finishChampionship,
   pressButtons,
 } from "./buildChampionshipScenario";
+import { renderScenario } from "../players/renderScenario";
+import { renderApp } from "../support/renderApp";
 
 const MATCHES = [
   { order: ["Marta", "Diego"] },

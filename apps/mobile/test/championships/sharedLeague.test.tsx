@@ -1,14 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
-import { InMemorySyncServer } from "../../dev/inMemorySyncServer";
-import { createFakeServices } from "../fakes/createFakeServices";
-import { renderScenario } from "../players/renderScenario";
-import { advanceTime, renderApp } from "../support/renderApp";
 import {
   buildChampionshipScenario,
   finishChampionship,
   pressButtons,
 } from "./buildChampionshipScenario";
+import { InMemorySyncServer } from "../../dev/inMemorySyncServer";
+import { createFakeServices } from "../fakes/createFakeServices";
+import { renderScenario } from "../players/renderScenario";
+import { advanceTime, renderApp } from "../support/renderApp";
 
 const SYNC_DURATION_MS = 1000;
 const matches = [{ order: ["Marta", "Tom"], round: 1 }];

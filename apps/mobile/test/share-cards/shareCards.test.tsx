@@ -1,9 +1,11 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 
+import { InMemorySyncServer } from "../../dev/inMemorySyncServer";
 import {
   buildChampionshipScenario,
   pressButtons,
 } from "../championships/buildChampionshipScenario";
+import { createFakeServices } from "../fakes/createFakeServices";
 import { buildLeagueScenario, type ScenarioMatch } from "../players/buildLeagueScenario";
 import { renderScenario } from "../players/renderScenario";
 
@@ -92,4 +94,19 @@ test("an active championship's card shows the live table", async () => {
   await pressButtons(user, "Share table");
 
   expect(getCard()).toHaveTextContent(/Friday Crew · Live table.*Player 110.*Player 43/);
+});
+
+test("an invitation card has the league's join code and a QR code", async () => {
+  const server = new InMemorySyncServer();
+  const scenario = buildLeagueScenario([]);
+  const { user } = await renderScenario(scenario, "invite", {
+    services: createFakeServices({ fetch: server.fetch }),
+    account: server.createAccount("Marta"),
+  });
+
+  await pressButtons(user, "Share card");
+
+  const [{ joinCode }] = server.getRecords(scenario.changes[0].leagueId).leagues;
+  expect(within(getCard()).getByText(joinCode)).toBeOnTheScreen();
+  expect(within(getCard()).getByLabelText("QR code of the invitation link")).toBeOnTheScreen();
 });
