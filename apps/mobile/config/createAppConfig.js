@@ -49,8 +49,12 @@ module.exports = function createAppConfig({ applicationId, assetDirectory }) {
       },
       // A backup would restore MMKV, outbox included, without the keystore's session token.
       allowBackup: false,
-      // Without it, Android may delay the timer's notification.
-      permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
+      permissions: [
+        // Without it, Android may delay the timer's notification.
+        "android.permission.SCHEDULE_EXACT_ALARM",
+        // Without it, expo-sensors samples every 200 ms, which misses the peaks of a shake.
+        "android.permission.HIGH_SAMPLING_RATE_SENSORS",
+      ],
       // expo-sensors declares it for its pedometer.
       blockedPermissions: ["android.permission.ACTIVITY_RECOGNITION"],
     },

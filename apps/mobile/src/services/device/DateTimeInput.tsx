@@ -21,22 +21,17 @@ function IosDateTimeInput({ onChange, ...props }: DateTimeInputProps): ReactElem
 
 /** Android has no combined picker, so the time dialog follows the date dialog. */
 function openAndroidDialogs({ mode, value, maximumDate, onChange }: DateTimeInputProps): void {
-  // The time dialog has no maximum, and the date dialog keeps the previous time of day.
-  function changeValue(date: Date): void {
-    onChange(maximumDate && date > maximumDate ? maximumDate : date);
-  }
-
   DateTimePickerAndroid.open({
     mode: "date",
     value,
     maximumDate,
     onValueChange(_dateEvent, date) {
-      changeValue(date);
+      onChange(date);
       if (mode === "date") return;
       DateTimePickerAndroid.open({
         mode: "time",
         value: date,
-        onValueChange: (_timeEvent, dateTime) => changeValue(dateTime),
+        onValueChange: (_timeEvent, dateTime) => onChange(dateTime),
       });
     },
   });
@@ -63,7 +58,17 @@ function AndroidDateTimeInput(props: DateTimeInputProps): ReactElement {
   );
 }
 
-export const DateTimeInput = Platform.OS === "ios" ? IosDateTimeInput : AndroidDateTimeInput;
+export function DateTimeInput(props: DateTimeInputProps): ReactElement {
+  const { maximumDate, onChange } = props;
+  const PlatformInput = Platform.OS === "ios" ? IosDateTimeInput : AndroidDateTimeInput;
+  return (
+    <PlatformInput
+      {...props}
+      // Android's time dialog has no maximum.
+      onChange={(date) => onChange(maximumDate && date > maximumDate ? maximumDate : date)}
+    />
+  );
+}
 
 const useStyles = createThemedStyles((colors) => ({
   iosPicker: { alignSelf: "flex-start" },
