@@ -190,8 +190,8 @@ test("scores 12, −4, 0 and none reach another phone as typed", async ({ page, 
 
   const diegoPage = await openDevice(diego);
   await diegoPage.goto(`${leagueUrl}/matches`);
-  await getButton(diegoPage, /12 pts/).click();
-  for (const text of ["Marta, 12 pts", "Diego, −4 pts", "Priya, 0 pts", "Tom"]) {
+  await getButton(diegoPage, /12\spts/).click();
+  for (const text of ["Marta, 12.pts", "Diego, −4.pts", "Priya, 0.pts", "Tom"]) {
     await expect(getButton(diegoPage, new RegExp(`${text}, rating`))).toBeVisible();
   }
 });

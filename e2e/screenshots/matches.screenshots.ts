@@ -10,6 +10,7 @@ import { expect, test } from "../support/screenshots";
 import { API_URL } from "../support/settings";
 import { seedSmallLeague } from "../support/smallLeague";
 
+const DAY_MS = 24 * 60 * 60 * 1000;
 const PHOTO_PATHS = ["apps/mobile/assets/icon.png", "apps/mobile/assets/splash-icon.png"];
 
 function pressButton(page, name) {
@@ -148,6 +149,32 @@ test("offline", async ({ page, t, capture }) => {
   await capture("matches-pending");
   await page.getByRole("button", { name: /^Azul/ }).first().click();
   await capture("match-detail-pending");
+});
+
+test("a refused match and a failed upload", async ({ page, t, capture }) => {
+  const { leagueId, marta } = await seedSmallLeague();
+  await page.route(`${API_URL}/media`, (route) => route.abort());
+  await page.clock.setSystemTime(Date.now() + 3 * DAY_MS);
+  await restoreSession(page, marta);
+  await page.goto(`/league/${leagueId}/matches`);
+  await page.getByRole("button", { name: /^Azul/ }).click();
+  await pressButton(page, t("photos.add"));
+  await pickPhotos(page, t);
+  await page.getByText(t("photos.uploadFailed")).scrollIntoViewIfNeeded();
+  await capture("match-detail-upload-failed");
+
+  await page.unrouteAll();
+  await pressButton(page, t("common.retry"));
+  await pressButton(page, t("matches.saved.rematch"));
+  await pressButton(page, "Tom");
+  await pressButton(page, t("matches.editor.save"));
+  await pressButton(page, t("common.done"));
+  await pressButton(page, "Friday Crew");
+  const refusedRow = page.getByRole("button", { name: t("matches.syncState.rejected") });
+  await expect(refusedRow).toBeVisible();
+  await capture("matches-refused");
+  await refusedRow.click();
+  await capture("match-detail-refused");
 });
 
 test("an empty league", async ({ page, t, capture }) => {

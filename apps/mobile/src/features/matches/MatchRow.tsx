@@ -9,6 +9,7 @@ import { GameTile } from "@/ui/GameTile";
 import { ListRow } from "@/ui/ListRow";
 
 import { SyncMarker } from "./SyncMarker";
+import { useIsCompact } from "./useIsCompact";
 import { type GameLabel, getWinners, sortByPosition, useMatchText } from "./useMatchText";
 
 interface MatchRowProps {
@@ -29,6 +30,7 @@ export const MatchRow = memo(function MatchRow({
   const { t } = useTranslation();
   const router = useRouter();
   const { describeOutcome, formatScore, getGameLabel } = useMatchText();
+  const isCompact = useIsCompact();
   const gameLabel = getGameLabel(game);
   const winningScores = new Set(getWinners(match).map((result) => result.score));
   const [score = null] = winningScores.size === 1 ? winningScores : [];
@@ -43,7 +45,7 @@ export const MatchRow = memo(function MatchRow({
       title={gameLabel.name}
       subtitle={subtitle ?? summary.filter(Boolean).join(" · ")}
       leading={<GameTile game={gameLabel} />}
-      trailing={<PlayerAvatarStack playerIds={playerIds} />}
+      trailing={!isCompact && <PlayerAvatarStack playerIds={playerIds} />}
       onPress={() => router.push(`/league/${match.leagueId}/match/${match.id}`)}
     >
       <SyncMarker syncState={syncState} />

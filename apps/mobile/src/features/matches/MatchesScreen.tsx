@@ -92,6 +92,7 @@ export function MatchesScreen(): ReactElement {
         options={[{ value: ALL, label: t("matches.list.allPlayers") }, ...playerOptions]}
         value={filter.playerId ?? ALL}
         onChange={(playerId) => setSelection({ ...filter, playerId })}
+        style={styles.playerFilter}
       />
     </Row>
   );
@@ -150,5 +151,6 @@ function NoMatchesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: GUTTER, paddingBottom: LOG_BUTTON_CLEARANCE },
+  playerFilter: { maxWidth: "100%" },
   day: { paddingTop: getSpace(4) },
 });

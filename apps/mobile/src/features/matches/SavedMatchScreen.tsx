@@ -26,6 +26,7 @@ import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 
 import { MatchResults } from "./MatchResults";
+import { useIsCompact } from "./useIsCompact";
 import { getWinners, useMatchText } from "./useMatchText";
 
 /** The winner's current streak when `matchId` is its latest match, otherwise 0. */
@@ -43,6 +44,7 @@ export function SavedMatchScreen({ matchId }: { matchId: string }): ReactElement
   const { phase } = useSyncStatus();
   const leagueId = records.league.id;
   const goBack = useGoBack(`/league/${leagueId}/standings`);
+  const isCompact = useIsCompact();
   const [isSharing, setIsSharing] = useState(false);
   const match = matchesById.get(matchId);
   if (!match || match.deletedAt !== null) return <NotFoundScreen />;
@@ -59,14 +61,14 @@ export function SavedMatchScreen({ matchId }: { matchId: string }): ReactElement
       <ButtonRow>
         <Button
           variant="secondary"
-          icon={RotateCcw}
+          icon={isCompact ? undefined : RotateCcw}
           label={t("matches.saved.rematch")}
           isDisabled={readOnlyReason !== null}
           onPress={() => router.replace(`/league/${leagueId}/log?rematchOf=${matchId}`)}
         />
         <Button
           variant="secondary"
-          icon={Share}
+          icon={isCompact ? undefined : Share}
           label={t("common.share")}
           isDisabled={match.syncState === "rejected"}
           onPress={() => setIsSharing(true)}

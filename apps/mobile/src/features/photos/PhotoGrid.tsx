@@ -72,6 +72,7 @@ function Thumbnail({ photo, label, onPress }: ThumbnailProps): ReactElement {
             variant="caption"
             color={uploadState === "failed" ? "negative" : "textMuted"}
             align="center"
+            maxFontSizeMultiplier={1.2}
           >
             {stateText}
           </Text>

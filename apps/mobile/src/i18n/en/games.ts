@@ -1,6 +1,6 @@
 export const games = {
   search: "Search games",
-  placeholder: "Catan, Azul, Wingspan…",
+  placeholder: "Catan, Azul…",
   recent: "Recent games",
   lastPlayed: "{{matches}} · last on {{day}}",
   inLeague: "In this league",

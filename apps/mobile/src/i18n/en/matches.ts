@@ -9,8 +9,8 @@ export const matches = {
     draw: "A draw",
     cooperativeWin: "Won together",
     cooperativeLoss: "Lost together",
-    points_one: "{{score}} pt",
-    points_other: "{{score}} pts",
+    points_one: "{{score}}\u00a0pt",
+    points_other: "{{score}}\u00a0pts",
   },
   syncState: { pending: "Pending", conflict: "Edited twice", rejected: "Needs fixing" },
   list: {
@@ -89,7 +89,7 @@ export const matches = {
     duplicateMessage:
       "A match of {{game}} with the same players and result was logged at {{time}}. Save this one too?",
     duplicateConfirm: "Save anyway",
-    lockedTitle: "This match cannot be saved",
+    lockedTitle: "This cannot be changed",
     readOnly: "This league is read-only on this phone.",
   },
   saved: {

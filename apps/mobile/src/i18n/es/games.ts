@@ -2,7 +2,7 @@ import type { Translation } from "../types";
 
 export const games: Translation<"games"> = {
   search: "Buscar juegos",
-  placeholder: "Catan, Azul, Wingspan…",
+  placeholder: "Catan, Azul…",
   recent: "Juegos recientes",
   lastPlayed: "{{matches}} · última el {{day}}",
   inLeague: "En esta liga",

@@ -11,8 +11,8 @@ export const matches: Translation<"matches"> = {
     draw: "Empate",
     cooperativeWin: "Victoria en grupo",
     cooperativeLoss: "Derrota en grupo",
-    points_one: "{{score}} pto.",
-    points_other: "{{score}} ptos.",
+    points_one: "{{score}}\u00a0pt",
+    points_other: "{{score}}\u00a0pts",
   },
   syncState: {
     pending: "Pendiente",
@@ -21,7 +21,7 @@ export const matches: Translation<"matches"> = {
   },
   list: {
     gameFilter: "Juego",
-    allGames: "Todos los juegos",
+    allGames: "Todos",
     playerFilter: "Jugador",
     allPlayers: "Todo el grupo",
     emptyTitle: "Aún no hay partidas",
@@ -50,7 +50,7 @@ export const matches: Translation<"matches"> = {
     highestWins: "Gana el mayor",
     lowestWins: "Gana el menor",
     teams: "Equipos",
-    cooperative: "Cooperativa",
+    cooperative: "Coop.",
     clearScoresTitle: "¿Borrar los puntos?",
     clearScoresMessage: "Al cambiar el tipo de partida se borra el resultado que has anotado.",
     clearScores: "Borrar puntos",
@@ -95,7 +95,7 @@ export const matches: Translation<"matches"> = {
     duplicateMessage:
       "Hay una partida de {{game}} con los mismos jugadores y el mismo resultado ({{time}}). ¿Guardar esta también?",
     duplicateConfirm: "Guardar igualmente",
-    lockedTitle: "Esta partida no se puede guardar",
+    lockedTitle: "Esto no se puede cambiar",
     readOnly: "Esta liga es de solo lectura en este teléfono.",
   },
   saved: {

@@ -10,10 +10,20 @@ import { Column, Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 
+import { useMatchText } from "../useMatchText";
 import { PositionBadge } from "./PositionBadge";
 
-// Below this width the avatar gives its space to the name.
-const MIN_AVATAR_WINDOW_WIDTH = 360;
+const TIE_WIDTH = 56;
+const AVATAR_WIDTH = 46;
+/** The gutters, the position, the tie toggle and the score field. */
+const RESERVED_WIDTH = 190 + TIE_WIDTH;
+const AVERAGE_LETTER_WIDTH = 9.5;
+const MAX_INLINE_FONT_SCALE = 1.15;
+
+/** Estimated, since a layout that depended on measuring would move under the user's finger. */
+function estimateLongestWordWidth(text: string): number {
+  return Math.max(...text.split(/[\s,-]/).map((word) => word.length)) * AVERAGE_LETTER_WIDTH;
+}
 
 interface SideRowProps {
   side: Side;
@@ -30,10 +40,16 @@ export function SideRow(props: SideRowProps): ReactElement {
   const { side, sides, name, description, scoreInput, onToggleRank, onToggleTie } = props;
   const { t } = useTranslation();
   const { formatOrdinal } = useFormatter();
+  const { formatPlayerNames } = useMatchText();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const [playerId] = side.playerIds;
-  const hasAvatar = description === undefined && width / fontScale >= MIN_AVATAR_WINDOW_WIDTH;
+  const nameWidth = (width - RESERVED_WIDTH) / fontScale;
+  const isStacked = fontScale > MAX_INLINE_FONT_SCALE || estimateLongestWordWidth(name) > nameWidth;
+  const allNames = formatPlayerNames(sides.flatMap(({ playerIds }) => playerIds));
+  const hasAvatar =
+    description === undefined && estimateLongestWordWidth(allNames) + AVATAR_WIDTH <= nameWidth;
+  const canTie = canToggleTie(sides, side);
   const label = [name, description, side.position !== null && formatOrdinal(side.position)];
   const canRank = canToggleRank(sides, side);
   return (
@@ -42,7 +58,7 @@ export function SideRow(props: SideRowProps): ReactElement {
         aria-label={label.filter(Boolean).join(", ")}
         aria-disabled={!canRank}
         onPress={canRank ? onToggleRank : undefined}
-        style={[styles.side, fontScale > 1.3 && styles.fullWidth]}
+        style={[styles.side, isStacked ? styles.stacked : !canTie && styles.tieSpace]}
       >
         <PositionBadge position={side.position} isRanked={side.isRanked} />
         {hasAvatar && playerId !== undefined && <PlayerAvatar playerId={playerId} />}
@@ -56,7 +72,7 @@ export function SideRow(props: SideRowProps): ReactElement {
         </Column>
       </Touchable>
       <Row gap={1} style={styles.controls}>
-        {canToggleTie(sides, side) && (
+        {canTie && (
           <Touchable
             role="checkbox"
             aria-label={t("matches.editor.tieFor", { name })}
@@ -85,7 +101,7 @@ const useStyles = createThemedStyles((colors) => ({
   winner: { borderColor: colors.accent },
   side: {
     flexGrow: 1,
-    flexBasis: 110,
+    flexBasis: 0,
     minHeight: 62,
     flexDirection: "row",
     alignItems: "center",
@@ -94,10 +110,12 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: getSpace(1),
     paddingVertical: getSpace(2),
   },
-  fullWidth: { flexBasis: "100%" },
+  stacked: { flexBasis: "100%", minHeight: MIN_TOUCH_SIZE, paddingBottom: 0 },
+  // Keeps the name from wrapping differently when the tie toggle appears.
+  tieSpace: { paddingRight: TIE_WIDTH + getSpace(2) },
   controls: { marginLeft: "auto", paddingRight: getSpace(2.5), paddingVertical: getSpace(2) },
   tie: {
-    minWidth: MIN_TOUCH_SIZE,
+    minWidth: TIE_WIDTH,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: "center",
     justifyContent: "center",

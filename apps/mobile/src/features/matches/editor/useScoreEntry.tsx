@@ -74,7 +74,13 @@ export function useScoreEntry(editor: MatchEditor, sides: readonly Side[]): Scor
       />
       <Column fill>
         {activeSide.score !== null && /\d[+-]/.test(activeSide.scoreText) && (
-          <Text variant="caption" align="center" numberOfLines={1} ellipsizeMode="head">
+          <Text
+            variant="caption"
+            align="center"
+            numberOfLines={1}
+            ellipsizeMode="head"
+            maxFontSizeMultiplier={1.3}
+          >
             {activeSide.scoreText} = {formatNumber(activeSide.score)}
           </Text>
         )}
