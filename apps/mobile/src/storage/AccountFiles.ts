@@ -18,8 +18,13 @@ export class AccountFiles {
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly files: FileStore,
+    private readonly scope: string,
   ) {
     this.paths = new Set(getKeySuffixes(storage, KEY_PREFIX));
+  }
+
+  getDownloadPath(storageKey: string): string {
+    return `media/${this.scope}/${storageKey}`;
   }
 
   getPaths(): string[] {

@@ -3,18 +3,12 @@ import { isActiveMember, type LeagueReplay, replayLeague, updateReplay } from "@
 import type { LeagueStorage } from "@/storage/LeagueStorage";
 import type { DeviceRecord } from "@/storage/records";
 
-import { findBlockedChanges } from "./blockedChanges";
-import { getChangeTarget } from "./changes";
-import { Overlay } from "./overlay";
-import type {
-  DeviceMatch,
-  DevicePhoto,
-  DeviceRecords,
-  LeagueView,
-  UnsyncedChange,
-} from "./viewTypes";
+import type { RecordKey } from "./changes";
+import { OutboxProjection } from "./OutboxProjection";
+import type { Overlay } from "./Overlay";
+import type { DevicePhoto, DeviceRecords, LeagueView } from "./viewTypes";
 
-export interface ViewContext {
+interface ViewContext {
   userId: string;
   isLocal: boolean;
   getPhotoFields(photo: DeviceRecord<"photos">): Pick<DevicePhoto, "localUri" | "uploadState">;
@@ -38,6 +32,7 @@ function indexById<Row extends { id: string }>(...lists: (readonly Row[])[]): Ma
 
 /** Builds one league's successive views. Whatever did not change keeps its identity. */
 export class LeagueViewBuilder {
+  private projection: OutboxProjection;
   private view: LeagueView | undefined;
   private fields: Omit<LeagueView, "replay"> | undefined;
   private replay: LeagueReplay | undefined;
@@ -46,20 +41,30 @@ export class LeagueViewBuilder {
   constructor(
     private readonly league: LeagueStorage,
     private readonly context: ViewContext,
-  ) {}
+  ) {
+    this.projection = new OutboxProjection(league, context);
+  }
+
+  /** The latest save that the user has been shown of a record. */
+  getLastChangeId(key: RecordKey): string | null {
+    return this.projection.overlay.get(key)?.lastChangeId ?? null;
+  }
 
   /** Returns undefined for a league that is discarded or has no league record yet. */
   build(): LeagueView | undefined {
     const { isDiscarded, readOnlyReason, warnings } = this.league.getState();
     if (isDiscarded) return undefined;
-    const { overlay, unsyncedChanges, ...outbox } = this.applyOutbox();
+    if (!this.projection.canExtend()) {
+      this.projection = new OutboxProjection(this.league, this.context);
+    }
+    this.projection.extend();
+    const { overlay, unsyncedChanges, rejectedMatchById, countByState } = this.projection;
     const records = this.getRecords(overlay);
     if (!records) return undefined;
 
     const { userId, isLocal } = this.context;
     const previous = this.fields;
-    const rejectedMatches = reuseArray(outbox.rejectedMatches, previous?.rejectedMatches);
-    const pendingCount = unsyncedChanges.filter(({ state }) => state === "pending").length;
+    const rejectedMatches = reuseArray([...rejectedMatchById.values()], previous?.rejectedMatches);
     const fields = {
       records,
       playersById:
@@ -81,41 +86,13 @@ export class LeagueViewBuilder {
       isLocal,
       readOnlyReason,
       unsyncedChanges: reuseArray(unsyncedChanges, previous?.unsyncedChanges),
-      pendingCount,
-      rejectedCount: unsyncedChanges.filter(({ state }) => state === "rejected").length,
+      pendingCount: countByState.pending,
+      rejectedCount: countByState.rejected,
       warnings,
     };
     this.fields = reuseObject(fields, previous);
     if (this.fields !== previous) this.view = this.addReplay(fields);
     return this.view;
-  }
-
-  private applyOutbox(): {
-    overlay: Overlay;
-    rejectedMatches: DeviceMatch[];
-    unsyncedChanges: UnsyncedChange[];
-  } {
-    const queue = this.league.outbox.getAll();
-    const blocked = findBlockedChanges(queue, (id) => this.league.hasRecord(id));
-    // A read-only league shows every unsynced change, so that an export includes them.
-    const isReadOnly = this.league.getState().readOnlyReason !== null;
-    const overlay = new Overlay(this.league, this.context.userId);
-    const rejectedMatchById = new Map<string, DeviceMatch>();
-    const unsyncedChanges = queue.map((item): UnsyncedChange => {
-      const { change, rejectionCode = null } = item;
-      if (!blocked.all.has(item)) {
-        overlay.apply(change, this.context.isLocal ? "local" : "pending");
-        if (change.type === "match.save") rejectedMatchById.delete(change.record.id);
-        return { change, state: "pending", rejectionCode };
-      }
-      if (change.type === "match.save" && !isReadOnly) {
-        rejectedMatchById.set(change.record.id, overlay.preview(change, "rejected") as DeviceMatch);
-      } else if (isReadOnly || !overlay.get(getChangeTarget(change))) {
-        overlay.apply(change, "rejected");
-      }
-      return { change, state: rejectionCode ? "rejected" : "blocked", rejectionCode };
-    });
-    return { overlay, rejectedMatches: [...rejectedMatchById.values()], unsyncedChanges };
   }
 
   private getRecords(overlay: Overlay): DeviceRecords | undefined {

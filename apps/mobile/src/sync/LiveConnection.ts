@@ -5,10 +5,12 @@ import { Backoff } from "./Backoff";
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
-export interface LiveConnectionListener {
+interface LiveConnectionListener {
   /** Also called on connecting, since events were missed while there was no connection. */
   onLeagueChanged(): void;
   onLiveChange(isLive: boolean): void;
+  /** The connection dropped or could not be made. A new attempt is scheduled. */
+  onFailure(): void;
 }
 
 /** Keeps the `/events` WebSocket open between `connect` and `disconnect`. */
@@ -47,8 +49,12 @@ export class LiveConnection {
     socket.onclose = (event) => {
       this.socket = null;
       this.listener.onLiveChange(false);
-      if (event.code === UNAUTHORIZED_CLOSE_CODE) this.credentials.onUnauthorized();
-      else this.backoff.schedule(() => this.connect());
+      if (event.code === UNAUTHORIZED_CLOSE_CODE) {
+        this.credentials.onUnauthorized();
+        return;
+      }
+      this.backoff.schedule(() => this.connect());
+      this.listener.onFailure();
     };
   }
 

@@ -8,7 +8,7 @@ import { type DeviceRecord, TABLE_NAMES } from "@/storage/records";
 
 import type { ChangeInput } from "./changes";
 import { LeagueViewBuilder } from "./LeagueViewBuilder";
-import { Overlay } from "./overlay";
+import { Overlay } from "./Overlay";
 import { type ChangeServices, findDiscardedChanges, queueChanges } from "./queueChanges";
 import type { DevicePhoto, LeagueView } from "./viewTypes";
 
@@ -68,7 +68,12 @@ export class RecordStore {
       throw new Error(`League ${leagueId} is read-only: ${view.readOnlyReason}`);
     }
     const league = this.openLeague(leagueId);
-    const obsolete = queueChanges(league, inputs, this.options.services);
+    const obsolete = queueChanges(
+      league,
+      inputs,
+      this.options.services,
+      (key) => this.builders.get(leagueId)?.getLastChangeId(key) ?? null,
+    );
     try {
       this.removeQueued(league, obsolete);
       this.discardDeletedRejections(league, inputs);
@@ -117,8 +122,10 @@ export class RecordStore {
   }
 
   eraseLeague(league: LeagueStorage): void {
-    for (const { id } of league.getTable("photos").getAll()) {
-      this.options.files.remove(getPhotoPath(id));
+    const { files } = this.options;
+    for (const { id, storageKey } of league.getTable("photos").getAll()) {
+      files.remove(getPhotoPath(id));
+      if (storageKey !== null) files.remove(files.getDownloadPath(storageKey));
     }
     league.erase();
     this.leagues.delete(league.leagueId);

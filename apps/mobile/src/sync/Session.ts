@@ -47,7 +47,7 @@ export class Session {
     const isSameAccount = previous?.options.scope === scope && previous.options.userId === userId;
     const reused = isSameAccount ? previous : undefined;
     const storage = openScope(services, scope);
-    const files = reused?.files ?? new AccountFiles(storage, services.files);
+    const files = reused?.files ?? new AccountFiles(storage, services.files, scope);
     const context = { storage, files, services, userId };
     this.storage = storage;
     this.files = files;
@@ -119,6 +119,6 @@ export class Session {
   }
 
   private getMediaPath(url: string): string {
-    return `media/${this.options.scope}-${url.slice(url.lastIndexOf("/") + 1)}`;
+    return this.files.getDownloadPath(url.slice(url.lastIndexOf("/") + 1));
   }
 }

@@ -65,6 +65,8 @@ export class SyncEngine extends EventEmitter<{ status: [SyncStatus]; news: [News
     this.connection = new LiveConnection(services, credentials, {
       onLeagueChanged: () => void this.syncNow(),
       onLiveChange: (isLive) => this.updateStatus({ isLive }),
+      // The pull tells an outage from a network that blocks WebSockets, where it serves as polling.
+      onFailure: () => this.requestSync(),
     });
     this.status = {
       phase: isEnabled ? "syncing" : "synced",
@@ -114,7 +116,7 @@ export class SyncEngine extends EventEmitter<{ status: [SyncStatus]; news: [News
     this.stop();
   }
 
-  /** Syncs after a save, unless a retry is already scheduled. */
+  /** Syncs, unless a retry is already scheduled. */
   requestSync(): void {
     if (this.isStarted && !this.backoff.isWaiting) void this.syncNow();
   }

@@ -1,3 +1,4 @@
+import type { LeagueStorage } from "@/storage/LeagueStorage";
 import type { QueuedChange } from "@/storage/Outbox";
 
 import { getChangeTarget, getRequiredIds } from "./changes";
@@ -13,7 +14,7 @@ export interface BlockedChanges {
 
 export function findBlockedChanges(
   queue: readonly QueuedChange[],
-  isConfirmed: (recordId: string) => boolean,
+  league: LeagueStorage,
 ): BlockedChanges {
   const all = new Set<QueuedChange>();
   const dependants = new Set<QueuedChange>();
@@ -26,7 +27,7 @@ export function findBlockedChanges(
     }
     if (item.rejectionCode || dependants.has(item)) all.add(item);
     const { id } = getChangeTarget(item.change);
-    if ("record" in item.change && !isConfirmed(id) && !isCreatedById.get(id)) {
+    if ("record" in item.change && !league.hasRecord(id) && !isCreatedById.get(id)) {
       isCreatedById.set(id, !all.has(item));
     }
   }

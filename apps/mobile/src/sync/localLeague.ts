@@ -27,7 +27,7 @@ export function findLocalLeague(services: SyncServices): League | undefined {
  */
 export function moveLocalLeague(services: SyncServices, target: Session): void {
   const storage = openScope(services, LOCAL_SCOPE);
-  const files = new AccountFiles(storage, services.files);
+  const files = new AccountFiles(storage, services.files, LOCAL_SCOPE);
   const local = new RecordStore({ storage, files, services, userId: LOCAL_USER_ID, isLocal: true });
   const moves = local.views.getState().map((view) => ({
     outbox: target.store.openLeague(view.records.league.id).outbox,

@@ -20,7 +20,7 @@ export function selectBatch(league: LeagueStorage): Change[] {
   const { readOnlyReason, isDiscarded } = league.getState();
   if (readOnlyReason || isDiscarded) return [];
   const queue = league.outbox.getAll();
-  const blocked = findBlockedChanges(queue, (id) => league.hasRecord(id));
+  const blocked = findBlockedChanges(queue, league);
   const batch: Change[] = [];
   let byteCount = 0;
   for (const item of queue) {
@@ -82,7 +82,7 @@ export function applyPushResponse(league: LeagueStorage, response: PushResponse)
     if (result?.status !== "rejected") return item;
     return { change: item.change, rejectionCode: result.code ?? "invalid_record" };
   });
-  const blocked = findBlockedChanges(marked, (id) => league.hasRecord(id));
+  const blocked = findBlockedChanges(marked, league);
 
   const replacements = new Map<QueuedChange, QueuedChange | null>();
   const blockedByKey = new Map<string, QueuedChange[]>();

@@ -5,7 +5,7 @@ import type { LeagueStorage } from "@/storage/LeagueStorage";
 import type { QueuedChange } from "@/storage/Outbox";
 
 import { findBlockedChanges } from "./blockedChanges";
-import { type ChangeInput, getChangeTarget } from "./changes";
+import { type ChangeInput, getChangeTarget, type RecordKey } from "./changes";
 
 export type ChangeServices = Pick<Services, "createId" | "getTime">;
 
@@ -28,55 +28,49 @@ export function completeChange(
   };
 }
 
+/** The blocked changes that `inputs` repeat, and the dependants that only those were blocking. */
+function findReplacedChanges(
+  league: LeagueStorage,
+  inputs: readonly ChangeInput[],
+): { replaced: QueuedChange[]; dependants: QueuedChange[] } {
+  const queue = league.outbox.getAll();
+  const blocked = [...findBlockedChanges(queue, league).all];
+  if (blocked.length === 0) return { replaced: [], dependants: [] };
+  const inputKeys = new Set(inputs.map(getReplacementKey));
+  const replaced = new Set(
+    blocked.filter(({ change }) => inputKeys.has(getReplacementKey(change))),
+  );
+  const remaining = queue.filter((item) => !replaced.has(item));
+  const stillBlocked = findBlockedChanges(remaining, league).all;
+  const dependants = blocked.filter((item) => !replaced.has(item) && !stillBlocked.has(item));
+  return { replaced: [...replaced], dependants };
+}
+
 /**
- * Appends one user action to the outbox. A blocked change that the action repeats is replaced, and
- * its dependants move behind the action, to be pushed again.
+ * Appends one user action to the outbox in one write. A blocked change that the action repeats is
+ * replaced, and its dependants move behind the action. Returns the items that are now obsolete.
  */
 export function queueChanges(
   league: LeagueStorage,
   inputs: readonly ChangeInput[],
   services: ChangeServices,
+  getLastChangeId: (key: RecordKey) => string | null,
 ): QueuedChange[] {
-  const queue = league.outbox.getAll();
-  const isConfirmed = (id: string): boolean => league.hasRecord(id);
-  const blocked = findBlockedChanges(queue, isConfirmed);
-  const inputKeys = new Set(inputs.map(getReplacementKey));
-  const replaced = new Set(
-    [...blocked.all].filter(({ change }) => inputKeys.has(getReplacementKey(change))),
-  );
-  const remaining = queue.filter((item) => !replaced.has(item));
-  const stillBlocked = findBlockedChanges(remaining, isConfirmed).all;
-  const dependants = [...blocked.all].filter(
-    (item) => !replaced.has(item) && !stillBlocked.has(item),
-  );
-
-  const lastChangeIdByRecordId = new Map<string, string>();
-  for (const item of queue) {
-    if ("record" in item.change && !blocked.all.has(item)) {
-      lastChangeIdByRecordId.set(item.change.record.id, item.change.changeId);
-    }
-  }
+  const { replaced, dependants } = findReplacedChanges(league, inputs);
   const replacedBaseIds = new Map(
-    [...replaced].map(({ change }) => [change.changeId, change.baseChangeId]),
+    replaced.map(({ change }) => [change.changeId, change.baseChangeId]),
   );
-
-  function getBaseChangeId(input: ChangeInput): string | null {
-    if (input.baseChangeId === undefined) {
-      const { table, id } = getChangeTarget(input);
-      return lastChangeIdByRecordId.get(id) ?? league.getTable(table).get(id)?.lastChangeId ?? null;
-    }
-    // The server never accepted a replaced change, so an edit of one takes that change's base.
-    let baseId = input.baseChangeId;
-    while (baseId !== null && replacedBaseIds.has(baseId)) {
-      baseId = replacedBaseIds.get(baseId) ?? null;
-    }
-    return baseId;
-  }
+  const changeIdByRecordId = new Map<string, string>();
 
   const changes = inputs.map((input) => {
-    const baseChangeId = getBaseChangeId(input);
+    const target = getChangeTarget(input);
+    let { baseChangeId = changeIdByRecordId.get(target.id) ?? getLastChangeId(target) } = input;
+    // The server never accepted a replaced change, so an edit of one takes that change's base.
+    while (baseChangeId !== null && replacedBaseIds.has(baseChangeId)) {
+      baseChangeId = replacedBaseIds.get(baseChangeId) ?? null;
+    }
     const change = completeChange({ ...input, baseChangeId }, league.leagueId, services);
-    if ("record" in change) lastChangeIdByRecordId.set(change.record.id, change.changeId);
+    if ("record" in change) changeIdByRecordId.set(target.id, change.changeId);
     return change;
   });
   league.outbox.append([...changes, ...dependants.map(({ change }) => change)]);
@@ -91,7 +85,7 @@ export function findDiscardedChanges(league: LeagueStorage, changeId: string): Q
   const queue = league.outbox.getAll();
   const discarded: QueuedChange[] = [];
   const discardedIds = new Set<string>();
-  for (const item of findBlockedChanges(queue, (id) => league.hasRecord(id)).all) {
+  for (const item of findBlockedChanges(queue, league).all) {
     const { change } = item;
     const { id } = getChangeTarget(change);
     const parentId = change.type === "photo.add" ? change.record.matchId : id;

@@ -139,6 +139,16 @@ test("a dropped socket is no longer live, and reconnects", async () => {
   expect(services.sockets).toHaveLength(2);
 });
 
+test("a socket that drops with the server reports offline", async () => {
+  const { server, services, engine } = await startEngine();
+  server.isOffline = true;
+
+  services.sockets[0]!.emitClose();
+  await flushPromises();
+
+  expect(engine.getStatus().phase).toBe("offline");
+});
+
 test("a socket closed for a revoked token expires the session", async () => {
   const { device, services } = await startEngine();
 

@@ -24,6 +24,20 @@ test("a league with nothing unsynced leaves the phone of a removed member", asyn
   expect(getLeagueKeys()).toEqual([]);
 });
 
+test("a league's downloaded photos leave the phone with it", async () => {
+  const { device, member, removeMember } = await createLeagueWithMember();
+  await device.addPhoto(device.logMatch());
+  await device.sync();
+  await new Promise((resolve) => device.engine.once("status", resolve));
+  await member.sync();
+  await member.session.downloadMedia(`/media/${member.view.records.photos[0]!.storageKey}`);
+  removeMember();
+
+  await member.sync();
+
+  expect(member.services.files.contents.size).toBe(0);
+});
+
 test("a league with an unsynced match stays, read-only, with that match in its records", async () => {
   const { member, removeMember } = await createLeagueWithMember();
   const matchId = member.logMatch();

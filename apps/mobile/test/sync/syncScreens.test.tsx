@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { renderDevice } from "./renderDevice";
-import { createLocalLeague, createSyncedLeague } from "./testDevice";
+import { createErrorResponse, createLocalLeague, createSyncedLeague } from "./testDevice";
 import { advanceTime } from "../support/renderApp";
 
 const getButton = (name: string | RegExp) => screen.getAllByRole("button", { name }).at(-1)!;
@@ -100,6 +100,23 @@ test("Try again sends a refused change again", async () => {
   await advanceTime(services, 0);
 
   expect(getServerMatches()).toHaveLength(1);
+});
+
+test("a photo that the server refuses is shown, and leads to its match", async () => {
+  const { device, server, league } = await createSyncedLeague();
+  const matchId = device.logMatch();
+  await device.addPhoto(matchId);
+  const { fetch } = server;
+  server.fetch = async (request) =>
+    (request as Request).url.endsWith("/media")
+      ? createErrorResponse(422, "invalid_image")
+      : fetch(request);
+  const { app, user } = await renderDevice(device, "/sync");
+  expect(await screen.findByText("Photo not sent")).toBeOnTheScreen();
+
+  await user.press(screen.getByText("Friday Crew · Upload failed"));
+
+  expect(app.getPathname()).toBe(`/league/${league.leagueId}/match/${matchId}`);
 });
 
 test("a removed member can take the read-only league off the phone", async () => {

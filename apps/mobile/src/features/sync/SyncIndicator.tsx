@@ -10,7 +10,13 @@ import { Touchable } from "@/ui/Touchable";
 
 import { CONDITION_ICONS, type SyncCondition, useSyncCondition } from "./useSyncCondition";
 
-const CONDITIONS_NEEDING_ACTION: SyncCondition[] = ["rejected", "expired", "updateRequired"];
+const CONDITIONS_NEEDING_ACTION: SyncCondition[] = [
+  "rejected",
+  "uploadFailed",
+  "readOnly",
+  "expired",
+  "updateRequired",
+];
 
 export function SyncIndicator(): ReactElement {
   const { t } = useTranslation();

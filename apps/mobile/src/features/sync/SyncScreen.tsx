@@ -46,7 +46,9 @@ export function SyncScreen(): ReactElement {
       <Button label={t("sync.signIn")} onPress={() => router.push("/sign-in")} />
     ) : (
       <Button
-        label={t(rejections.length > 0 ? "common.retry" : "sync.syncNow")}
+        label={t(
+          rejections.length > 0 || condition === "uploadFailed" ? "common.retry" : "sync.syncNow",
+        )}
         isLoading={retry.isPending}
         onPress={() => retry.mutate()}
       />

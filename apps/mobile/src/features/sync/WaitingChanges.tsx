@@ -1,3 +1,4 @@
+import { useRouter } from "expo-router";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
 import type { ReactElement } from "react";
@@ -14,6 +15,7 @@ import { useMatchName } from "./useMatchName";
 /** The changes and photo uploads that will be sent without the user's help. */
 export function WaitingChanges({ views }: { views: readonly LeagueView[] }): ReactElement {
   const { t } = useTranslation();
+  const router = useRouter();
   const getChangeTitle = useChangeTitle();
   const getMatchName = useMatchName();
   const items = views.flatMap((view) => [
@@ -38,12 +40,13 @@ export function WaitingChanges({ views }: { views: readonly LeagueView[] }): Rea
         />
       );
     }
-    const { id, matchId, uploadState } = item.photo;
+    const { id, leagueId, matchId, uploadState } = item.photo;
     const isFailed = uploadState === "failed";
     const stateKey = uploadState === "done" ? "uploading" : uploadState;
     return (
       <ListRow
         key={id}
+        onPress={() => router.push(`/league/${leagueId}/match/${matchId}`)}
         title={t("sync.change.photo.add", {
           name: getMatchName(view, view.matchesById.get(matchId)),
         })}

@@ -20,5 +20,9 @@ export function useChangeTitle(): (view: LeagueView, change: Change) => string {
     return getMatchName(view, view.matchesById.get(matchId ?? ""));
   }
 
-  return (view, change) => t(`sync.change.${change.type}`, { name: getSubjectName(view, change) });
+  return (view, change) => {
+    const name = getSubjectName(view, change);
+    const isMatchEdit = change.type === "match.save" && change.baseChangeId !== null;
+    return isMatchEdit ? t("sync.matchEdit", { name }) : t(`sync.change.${change.type}`, { name });
+  };
 }

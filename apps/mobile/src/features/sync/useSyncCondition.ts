@@ -4,11 +4,12 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Smartphone from "lucide-react-native/icons/smartphone";
 
-import { type SyncPhase, useAccount, useSyncStatus } from "@/sync";
+import { getUnsentPhotos, type SyncPhase, useAccount, useLeagues, useSyncStatus } from "@/sync";
 import type { LucideIcon } from "@/ui/Icon";
 
 /** The one thing about sync that the user most needs to know. */
-export type SyncCondition = SyncPhase | "local" | "expired" | "rejected";
+export type SyncCondition =
+  SyncPhase | "local" | "expired" | "rejected" | "uploadFailed" | "readOnly";
 
 export const CONDITION_ICONS: Record<SyncCondition, LucideIcon> = {
   synced: CloudCheck,
@@ -17,6 +18,8 @@ export const CONDITION_ICONS: Record<SyncCondition, LucideIcon> = {
   error: CloudAlert,
   updateRequired: CloudAlert,
   rejected: CloudAlert,
+  uploadFailed: CloudAlert,
+  readOnly: CloudAlert,
   expired: CloudOff,
   local: Smartphone,
 };
@@ -24,7 +27,12 @@ export const CONDITION_ICONS: Record<SyncCondition, LucideIcon> = {
 export function useSyncCondition(): SyncCondition {
   const { status } = useAccount();
   const { phase, rejectedCount } = useSyncStatus();
+  const views = useLeagues();
   if (status === "expired") return "expired";
   if (status !== "signedIn") return "local";
-  return phase === "synced" && rejectedCount > 0 ? "rejected" : phase;
+  if (phase !== "synced") return phase;
+  if (rejectedCount > 0) return "rejected";
+  if (views.some((view) => view.readOnlyReason)) return "readOnly";
+  const photos = views.flatMap(getUnsentPhotos);
+  return photos.some((photo) => photo.uploadState === "failed") ? "uploadFailed" : "synced";
 }

@@ -9,6 +9,8 @@ export const sync: Translation<"sync"> = {
     error: "Sin sincronizar",
     updateRequired: "Actualiza la app",
     rejected: "Por revisar",
+    uploadFailed: "Foto sin enviar",
+    readOnly: "Por revisar",
     expired: "Sesión cerrada",
     local: "En este móvil",
   },
@@ -24,6 +26,8 @@ export const sync: Translation<"sync"> = {
       "Actualiza Palmarés para seguir sincronizando. Tus partidas están a salvo en este móvil.",
     rejected:
       "Algunos cambios no se han aceptado. Seguirán aquí hasta que los corrijas o los descartes.",
+    uploadFailed: "No se ha podido subir una foto. Reinténtalo o abre su partida para quitarla.",
+    readOnly: "Una liga de este móvil ya no se sincroniza. Expórtala antes de quitarla.",
     expired:
       "Vuelve a iniciar sesión para seguir sincronizando. Tus partidas están a salvo en este móvil.",
     local:
@@ -72,6 +76,7 @@ export const sync: Translation<"sync"> = {
     failed: "No se ha podido subir",
   },
   matchName: "{{game}}, {{day}}",
+  matchEdit: "Cambios en {{name}}",
   unknownGame: "Juego desconocido",
   change: {
     league: { create: "Liga nueva", save: "Nombre y descripción de la liga" },
