@@ -132,7 +132,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["league_id"], ["leagues.id"], name=op.f("fk_applied_changes_league_id")
         ),
-        sa.PrimaryKeyConstraint("league_id", "change_id", name=op.f("pk_applied_changes")),
+        sa.PrimaryKeyConstraint("change_id", "league_id", name=op.f("pk_applied_changes")),
     )
     op.create_table(
         "championships",

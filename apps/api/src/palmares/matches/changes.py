@@ -22,13 +22,13 @@ from palmares.sync.context import (
     is_conflict,
     is_superseded,
 )
-from palmares.sync.tables import GAMES, IDS_PARAMETER, MATCHES
+from palmares.sync.tables import GAMES, MATCHES, build_id_filter
 
 MAX_MATCH_COUNT = 50_000
 
 COUNT_MATCHES = select(func.count()).where(MatchModel.league_id == bindparam("league_id"))
 SELECT_MERGE_TARGETS = select(PlayerModel.id, PlayerModel.merged_into_id).where(
-    PlayerModel.league_id == bindparam("league_id"), PlayerModel.id == IDS_PARAMETER
+    build_id_filter(PlayerModel.id, PlayerModel.league_id)
 )
 
 

@@ -12,8 +12,8 @@ class AppliedChangeModel(Base):
     __tablename__ = "applied_changes"
     __table_args__ = (CheckConstraint("status IN ('applied', 'conflict')", name="status"),)
 
-    league_id: Mapped[UUID] = mapped_column(ForeignKey("leagues.id"), primary_key=True)
     change_id: Mapped[UUID] = mapped_column(primary_key=True)
+    league_id: Mapped[UUID] = mapped_column(ForeignKey("leagues.id"), primary_key=True)
     status: Mapped[str]
     warning_code: Mapped[str | None]
 

@@ -25,11 +25,14 @@ from palmares.sync.context import ChangeContext
 from palmares.sync.handlers import HANDLERS, get_touched_ids
 from palmares.sync.models import AppliedChangeModel
 from palmares.sync.schemas import ChangeResult, PushResponse, RecordSet
-from palmares.sync.tables import RecordTable, create_record_lists
+from palmares.sync.tables import RecordTable, build_id_filter, create_record_lists
 
 logger = logging.getLogger(__name__)
 
 NIL_UUID = UUID(int=0)
+SELECT_APPLIED_CHANGES = select(AppliedChangeModel).where(
+    build_id_filter(AppliedChangeModel.change_id, AppliedChangeModel.league_id)
+)
 
 # A league's changes, and their results, by their index in the request.
 IndexedChanges = dict[int, AnyChange]
@@ -170,10 +173,8 @@ async def read_recorded_results(
     connection: AsyncConnection, league_id: UUID, changes: Iterable[AnyChange]
 ) -> dict[UUID, ChangeResult]:
     rows = await connection.execute(
-        select(AppliedChangeModel).where(
-            AppliedChangeModel.league_id == league_id,
-            AppliedChangeModel.change_id.in_([change.change_id for change in changes]),
-        )
+        SELECT_APPLIED_CHANGES,
+        {"league_id": league_id, "ids": [change.change_id for change in changes]},
     )
     return {row["change_id"]: ChangeResult(**row, code=None) for row in rows.mappings()}
 

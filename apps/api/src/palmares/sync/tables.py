@@ -6,7 +6,7 @@ from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select, tuple_
+from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, and_, any_, bindparam, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -25,6 +25,17 @@ from palmares.schemas import SyncedRecord
 Record = TypeVar("Record", bound=SyncedRecord)
 
 IDS_PARAMETER = any_(bindparam("ids", type_=ARRAY(Uuid)))
+
+
+def build_id_filter(
+    record_id: InstrumentedAttribute[UUID], league_id: InstrumentedAttribute[UUID]
+) -> ColumnElement[bool]:
+    """Match the rows in the `ids` parameter that belong to the `league_id` parameter.
+
+    IS NOT DISTINCT FROM cannot use an index, which leaves the primary key. With `=`, the planner
+    scans the whole league for each lookup whenever its statistics take the league for a small one.
+    """
+    return and_(record_id == IDS_PARAMETER, league_id.is_not_distinct_from(bindparam("league_id")))
 
 
 class ChildTable:
@@ -62,11 +73,12 @@ class RecordTable(Generic[Record]):
         self.name: str = model.__tablename__
         self.adapter = adapter
         self.children = children
-        select_league = select(model.__table__).where(league_id == bindparam("league_id"))
-        self.select_by_ids = select_league.where(model.id == IDS_PARAMETER)
+        self.select_by_ids = select(model.__table__).where(build_id_filter(model.id, league_id))
         self.select_page = (
-            select_league.where(
-                tuple_(model.version, model.id) > tuple_(bindparam("version"), bindparam("id"))
+            select(model.__table__)
+            .where(
+                league_id == bindparam("league_id"),
+                tuple_(model.version, model.id) > tuple_(bindparam("version"), bindparam("id")),
             )
             .order_by(model.version, model.id)
             .limit(bindparam("limit"))
