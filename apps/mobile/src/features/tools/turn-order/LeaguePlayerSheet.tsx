@@ -6,16 +6,14 @@ import {
   normalizeName,
 } from "@palmares/core";
 import { FlashList } from "@shopify/flash-list";
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CheckMark } from "@/features/matches/editor/CheckMark";
 import { PlayerAvatar } from "@/features/members/PlayerAvatar";
 import { PlayerDirectoryProvider, usePlayerDirectory } from "@/features/members/playerDirectory";
 import { type LeagueView, useLeagues } from "@/sync";
 import { Button } from "@/ui/Button";
-import { Icon } from "@/ui/Icon";
 import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
 import { Select } from "@/ui/Select";
@@ -85,13 +83,7 @@ function LeaguePlayerRow({
       title={name}
       accessibilityLabel={name}
       leading={<PlayerAvatar playerId={id} />}
-      trailing={
-        <Icon
-          icon={isChecked ? CircleCheck : Circle}
-          size={24}
-          color={isChecked ? "accentText" : "textMuted"}
-        />
-      }
+      trailing={<CheckMark isChecked={isChecked} />}
       isChecked={isChecked}
       isDisabled={isFull && !isChecked}
       onPress={() => setPlayers(isChecked ? otherPlayers : [...players, { id, name, color }])}
