@@ -76,11 +76,22 @@ test("import a spreadsheet", async ({ page, t, capture }) => {
   await expect(page.getByText(t("importExport.players.title"))).toBeVisible();
   await capture("import-players");
 
-  // Offline, so that the scenario does not wait for the server to take the matches.
+  // Slowed down to catch the import under way, and offline to spare the server its matches.
   await page.context().setOffline(true);
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send("Emulation.setCPUThrottlingRate", { rate: 8 });
   await getButton(t("importExport.players.action", { count: ROW_COUNT + 1 })).click();
   await expect(page.getByText(t("importExport.progress.importing"), { exact: true })).toBeVisible();
   await capture("import-progress");
+
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error("storage is full");
+    };
+  });
+  await devTools.send("Emulation.setCPUThrottlingRate", { rate: 1 });
+  await expect(getButton(t("common.retry"))).toBeVisible();
+  await capture("import-failed");
 });
 
 test("import BG Stats, then undo and export", async ({ page, t, capture }) => {

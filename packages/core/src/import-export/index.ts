@@ -11,7 +11,7 @@ export { type DateOrder, parseDate } from "./csv/dates";
 export { exportCsv } from "./csv/exportCsv";
 export { COLUMN_ROLES, type ColumnRole } from "./csv/headers";
 export * from "./csv/mapping";
-export { type CsvTable, getColumnCells } from "./csv/table";
+export { type CsvTable, getColumnCells, MAX_COLUMN_COUNT } from "./csv/table";
 export * from "./errors";
 export type {
   ImportHistory,

@@ -33,6 +33,7 @@ describe("spellings of one file", () => {
     ["a title above the header", `Friday Crew, results\n\n${SEMICOLON_FILE}`],
     ["Excel's sep line", `sep=;\n${SEMICOLON_FILE}`],
     ["empty rows", CLEAN_FILE.replace("8\n", "8\n\n,,,,\n")],
+    ["empty columns after the last", CLEAN_FILE.replaceAll("\n", `${",".repeat(300)}\n`)],
     ["upper-case headers", CLEAN_FILE.replace(HEADER, HEADER.toUpperCase())],
     ["Spanish headers", CLEAN_FILE.replace(HEADER, "Fecha,Juego,Jugador,Posición,Puntuación")],
     ["spaces after separators", CLEAN_FILE.replaceAll(",", ", ")],

@@ -12,6 +12,7 @@ it.each([
   ["damaged_file", JSON.stringify({ ...bgStats, players: null })],
   ["no_plays", JSON.stringify({ ...bgStats, plays: [] })],
   ["no_plays", "date,game,player,score\n"],
+  ["too_many_columns", `date${",Ana".repeat(250)}\n2024-03-15,1`],
   ["no_header", "Shopping list\nEggs\n"],
   ["no_header", "2024-03-15,Go,Ana,3\n"],
   ["invalid_quotes", `date,game,Ana,Bea\n${'2024-03-15,"Go" on,3,4\n'.repeat(30)}`],

@@ -40,30 +40,27 @@ function ColumnRow({ index, table, mapping, onChange }: MappingProps & { index: 
   const role = mapping.roles[index] ?? "ignored";
   return (
     <>
-      <Row gap={2} justify="space-between" wrap style={styles.row}>
-        <Column gap={0.5} style={styles.name}>
-          <Text
-            variant="itemTitle"
-            color={role === "ignored" ? "textMuted" : "text"}
-            numberOfLines={2}
-          >
+      <Column style={styles.row}>
+        <Row gap={2} justify="space-between" wrap>
+          {" "}
+          <Text variant="itemTitle" color={role === "ignored" ? "textMuted" : "text"}>
             {name}
           </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {[...cells].slice(0, SAMPLE_CELL_COUNT).join(" · ") || t("importExport.columns.empty")}
-          </Text>
-        </Column>
-        <Select
-          variant="pill"
-          label={name}
-          options={COLUMN_ROLES.map((value) => ({
-            value,
-            label: t(`importExport.columns.roles.${value}`),
-          }))}
-          value={role}
-          onChange={(value) => onChange(setColumnRole(table, mapping, index, value))}
-        />
-      </Row>
+          <Select
+            variant="pill"
+            label={name}
+            options={COLUMN_ROLES.map((value) => ({
+              value,
+              label: t(`importExport.columns.roles.${value}`),
+            }))}
+            value={role}
+            onChange={(value) => onChange(setColumnRole(table, mapping, index, value))}
+          />
+        </Row>{" "}
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          {[...cells].slice(0, SAMPLE_CELL_COUNT).join(" · ") || t("importExport.columns.empty")}
+        </Text>
+      </Column>
       <Divider />
     </>
   );
@@ -120,6 +117,5 @@ export function ColumnsStep({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: getSpace(3) },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 96, minWidth: 96 },
+  row: { paddingTop: getSpace(2), paddingBottom: getSpace(3), gap: getSpace(1) },
 });

@@ -2,13 +2,13 @@ import type { EarlierImport, ImportFile } from "@palmares/core/import-export";
 import { useRouter } from "expo-router";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import FileUp from "lucide-react-native/icons/file-up";
+import ScrollText from "lucide-react-native/icons/scroll-text";
 import Table from "lucide-react-native/icons/table";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/ui/Button";
-import { Card } from "@/ui/Card";
-import { Heading } from "@/ui/Heading";
+import { EmptyState } from "@/ui/EmptyState";
 import { Icon } from "@/ui/Icon";
 import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
@@ -60,23 +60,24 @@ export function PickStep({ onRead, onUndo }: PickStepProps): ReactElement {
   );
   return (
     <Screen header={<LeagueTopBar />} footer={footer}>
-      <Heading title={t("importExport.pick.title")} subtitle={t("importExport.pick.message")} />
-      <Section title={t("importExport.pick.formats")} gap={2}>
-        <Card isFramed>
-          <ListRow
-            leading={<Icon icon={ChartColumn} size={26} />}
-            title={t("importExport.pick.bgStats")}
-            subtitle={t("importExport.pick.bgStatsHelp")}
-          />
-          <ListRow
-            leading={<Icon icon={Table} size={26} />}
-            title={t("importExport.pick.csv")}
-            subtitle={t("importExport.pick.csvHelp")}
-            hasDivider={false}
-          />
-        </Card>
-      </Section>
+      <EmptyState
+        icon={ScrollText}
+        title={t("importExport.pick.title")}
+        message={t("importExport.pick.message")}
+      />
       <EarlierImports onUndo={onUndo} />
+      <Section title={t("importExport.pick.formats")}>
+        <ListRow
+          leading={<Icon icon={ChartColumn} size={26} />}
+          title={t("importExport.pick.bgStats")}
+          subtitle={t("importExport.pick.bgStatsHelp")}
+        />
+        <ListRow
+          leading={<Icon icon={Table} size={26} />}
+          title={t("importExport.pick.csv")}
+          subtitle={t("importExport.pick.csvHelp")}
+        />
+      </Section>
     </Screen>
   );
 }

@@ -124,12 +124,14 @@ export function PlayersStep({
           value={groupPlayers !== null}
           onChange={setGroupFilter}
         />
-        <SwitchRow
-          label={t("importExport.players.archiveVisitors")}
-          description={t("importExport.players.archiveVisitorsHelp", { count: visitorCount })}
-          value={shouldArchiveVisitors}
-          onChange={(value) => onChange({ ...choices, shouldArchiveVisitors: value })}
-        />
+        {visitorCount > 0 && (
+          <SwitchRow
+            label={t("importExport.players.archiveVisitors")}
+            description={t("importExport.players.archiveVisitorsHelp", { count: visitorCount })}
+            value={shouldArchiveVisitors}
+            onChange={(value) => onChange({ ...choices, shouldArchiveVisitors: value })}
+          />
+        )}
       </Column>
       <Text variant="label" color="textMuted" role="heading" style={styles.sectionTitle}>
         {t("importExport.players.section")}

@@ -47,7 +47,6 @@ function Summary({ preview }: { preview: ImportPreview }): ReactElement {
     ["rated", ratedCount],
     ["unrated", newPlays.length - ratedCount],
     ["players", players.length],
-    ["games", gameCount],
   ] as const;
   return (
     <Card isFramed>
@@ -61,6 +60,9 @@ function Summary({ preview }: { preview: ImportPreview }): ReactElement {
           </Text>
           <Text variant="caption" color="textMuted" align="center">
             {first === last ? first : t("importExport.preview.dayRange", { first, last })}
+          </Text>
+          <Text variant="caption" color="textMuted" align="center">
+            {t("importExport.preview.gameCount", { count: gameCount })}
           </Text>
         </Column>
         <Divider />

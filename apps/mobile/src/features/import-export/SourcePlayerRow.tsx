@@ -35,10 +35,8 @@ export function SourcePlayerRow({
 }: SourcePlayerRowProps): ReactElement {
   const { t } = useTranslation();
   const matches = t("common.matchCount", { count: playCount });
-  const target =
-    targetName === null
-      ? t("importExport.players.newGuest")
-      : t("importExport.players.sameAs", { name: targetName });
+  const targetKey = targetName === null ? "newGuest" : targetName === name ? "sameName" : "sameAs";
+  const target = t(`importExport.players.${targetKey}`, { name: targetName ?? name });
   return (
     <Row>
       {isInGroup !== null && (

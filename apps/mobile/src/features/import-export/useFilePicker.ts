@@ -2,6 +2,7 @@ import {
   checkImportFileSize,
   ImportError,
   type ImportFile,
+  MAX_COLUMN_COUNT,
   MAX_IMPORT_FILE_MB,
   readImportFile,
 } from "@palmares/core/import-export";
@@ -35,7 +36,11 @@ export function useFilePicker(onRead: (file: ImportFile, fileName: string) => vo
   function getErrorMessage(): string | null {
     if (!error) return null;
     if (!(error instanceof ImportError)) return t("importExport.fileErrors.unreadable");
-    const values = { location: error.location ?? "", maxMb: MAX_IMPORT_FILE_MB };
+    const values = {
+      location: error.location ?? "",
+      maxMb: MAX_IMPORT_FILE_MB,
+      maxColumns: MAX_COLUMN_COUNT,
+    };
     return t(`importExport.fileErrors.${error.code}`, values);
   }
 

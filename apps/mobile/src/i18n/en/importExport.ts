@@ -24,6 +24,8 @@ export const importExport = {
     newer_version: "A newer Palmarés made that backup. Update the app to open it.",
     no_header:
       "No column names were found. Choose a BG Stats export, or a CSV file with a header row.",
+    too_many_columns:
+      "That file has more than {{maxColumns}} columns. Remove the ones you do not need.",
     no_plays: "There are no matches in that file.",
     invalid_quotes:
       "Many rows have an unclosed quotation mark, from line {{location}}. Save it as CSV again.",
@@ -94,7 +96,8 @@ export const importExport = {
     rated: "Rated",
     unrated: "Unrated",
     players: "Players",
-    games: "Games",
+    gameCount_one: "1 game",
+    gameCount_other: "{{count, number}} games",
     existing_one: "1 match is already in the league and stays as it is.",
     existing_other: "{{count, number}} matches are already in the league and stay as they are.",
     nothingNewTitle: "Nothing new",
@@ -136,6 +139,7 @@ export const importExport = {
     subtitle: "Tap a name to match it to someone in the league.",
     section: "Players in the file",
     newGuest: "New guest",
+    sameName: "Already here",
     sameAs: "Same as {{name}}",
     sheetTitle: "Who is {{name}}?",
     member: "Member",

@@ -28,6 +28,8 @@ export const importExport: Translation<"importExport"> = {
     newer_version: "La copia es de un Palmarés más reciente. Actualiza la app para abrirla.",
     no_header:
       "No hay nombres de columna. Elige una exportación de BG Stats o un CSV con encabezados.",
+    too_many_columns:
+      "El archivo tiene más de {{maxColumns}} columnas. Quita las que no hagan falta.",
     no_plays: "No hay partidas en ese archivo.",
     invalid_quotes:
       "Muchas filas tienen comillas sin cerrar, desde la línea {{location}}. Guárdalo otra vez como CSV.",
@@ -98,7 +100,8 @@ export const importExport: Translation<"importExport"> = {
     rated: "Puntúan",
     unrated: "No puntúan",
     players: "Jugadores",
-    games: "Juegos",
+    gameCount_one: "1 juego",
+    gameCount_other: "{{count, number}} juegos",
     existing_one: "1 partida ya está en la liga y se queda como está.",
     existing_other: "{{count, number}} partidas ya están en la liga y se quedan como están.",
     nothingNewTitle: "Nada nuevo",
@@ -140,6 +143,7 @@ export const importExport: Translation<"importExport"> = {
     subtitle: "Toca un nombre para asignarlo a alguien de la liga.",
     section: "Jugadores del archivo",
     newGuest: "Invitado nuevo",
+    sameName: "Ya está aquí",
     sameAs: "Es {{name}}",
     sheetTitle: "¿Quién es {{name}}?",
     member: "Miembro",

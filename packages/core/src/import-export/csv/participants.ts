@@ -1,3 +1,4 @@
+import { MAX_PARTICIPANT_COUNT } from "../../limits";
 import type { SkipReason, SourcePlayer } from "../history";
 import type { Participant } from "../outcome";
 import { cleanName } from "../text";
@@ -109,6 +110,8 @@ export function readParticipants({ rows }: RowGroup, context: ParticipantContext
       winnerCells.push({ row, cell: getCell(row, matchColumns.winner) });
     }
   }
+  // Such a match is skipped, and looking up its winners by name would take quadratic time.
+  if (list.participants.length > MAX_PARTICIPANT_COUNT) return list;
   for (const { row, cell, owner } of winnerCells) markWinners(list, row, cell, owner);
   rankUnranked(list.participants);
   return list;

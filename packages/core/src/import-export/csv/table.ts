@@ -20,6 +20,7 @@ export interface CsvTable {
   misquotedLineNumbers: number[];
 }
 
+export const MAX_COLUMN_COUNT = 250;
 const DELIMITERS = [",", ";", "\t"];
 const HEADER_SEARCH_LENGTH = 16_384;
 const HEADER_SEARCH_ROW_COUNT = 20;
@@ -96,6 +97,20 @@ function findHeader(text: string): { delimiter: string; row: CsvRow } {
   return best;
 }
 
+/** Spreadsheets pad rows with empty columns, which are left out unless some row uses them. */
+function getHeaders(headerRow: CsvRow, dataRows: readonly CsvRow[]): string[] {
+  const usedColumnCount = [headerRow, ...dataRows].reduce(
+    (count, { cells }) => Math.max(count, cells.findLastIndex(Boolean) + 1),
+    0,
+  );
+  const headers = headerRow.cells.slice(0, usedColumnCount);
+  if (headers.length > MAX_COLUMN_COUNT) {
+    const message = `column count must be at most ${MAX_COLUMN_COUNT}, got ${headers.length}`;
+    throw new ImportError("too_many_columns", message);
+  }
+  return headers;
+}
+
 export function parseCsvTable(sourceText: string): CsvTable {
   const text = sourceText.replace(/\r\n?/g, "\n").replaceAll("\0", "");
   const { delimiter, row: headerRow } = findHeader(text);
@@ -110,7 +125,7 @@ export function parseCsvTable(sourceText: string): CsvTable {
   if (dataRows.length === 0) throw new ImportError("no_plays", "file has no rows below its header");
   return {
     delimiter,
-    headers: headerRow.cells,
+    headers: getHeaders(headerRow, dataRows),
     rows: dataRows,
     misquotedLineNumbers: misquotedLineNumbers.filter(isBelowHeader),
   };
