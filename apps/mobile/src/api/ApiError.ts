@@ -1,6 +1,6 @@
 import type { ErrorCode } from "@palmares/api-schema";
 
-export type ApiErrorCode = ErrorCode | "network" | "timeout";
+type ApiErrorCode = ErrorCode | "network" | "timeout";
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;

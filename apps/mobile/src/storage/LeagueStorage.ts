@@ -15,7 +15,7 @@ export interface MatchWarning {
   code: ErrorCode;
 }
 
-export interface LeagueState {
+interface LeagueState {
   readOnlyReason: ReadOnlyReason | null;
   /** Hidden. Its records are erased once the pull cursor no longer counts on them. */
   isDiscarded: boolean;

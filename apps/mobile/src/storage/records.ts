@@ -2,7 +2,7 @@ import type { RecordSet } from "@palmares/api-schema";
 
 export type SyncState = "local" | "pending" | "synced" | "conflict" | "rejected";
 
-export type WithSyncState<Fields> = Fields & { syncState: SyncState };
+type WithSyncState<Fields> = Fields & { syncState: SyncState };
 
 export type TableName = keyof RecordSet;
 

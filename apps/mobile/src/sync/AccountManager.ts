@@ -25,7 +25,7 @@ import { Session, type SessionOptions } from "./Session";
 export type Account =
   { status: "signedOut" | "local"; user: null } | { status: "signedIn" | "expired"; user: User };
 
-export interface AccountState {
+interface AccountState {
   account: Account;
   session: Session;
   /** The name of the local-only league, while another scope is active. */

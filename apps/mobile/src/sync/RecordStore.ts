@@ -12,7 +12,7 @@ import { Overlay } from "./Overlay";
 import { type ChangeServices, findDiscardedChanges, queueChanges } from "./queueChanges";
 import type { DevicePhoto, LeagueView } from "./viewTypes";
 
-export interface RecordStoreOptions {
+interface RecordStoreOptions {
   storage: KeyValueStorage;
   files: AccountFiles;
   services: ChangeServices;

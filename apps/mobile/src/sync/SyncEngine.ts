@@ -1,7 +1,6 @@
 import type { PullResponse } from "@palmares/api-schema";
 import { EventEmitter } from "eventemitter3";
 
-import { ApiError } from "@/api/ApiError";
 import { type ApiClient, type Credentials, unwrapResponse } from "@/api/client";
 import type { Unsubscribe } from "@/services/types";
 
@@ -11,34 +10,15 @@ import { findNews, type News } from "./news";
 import { applyPull, type PullContext, readCursor } from "./pull";
 import { applyPushResponse, selectBatch, sendBatch } from "./push";
 import type { SyncServices } from "./services";
-import { getUnsentPhotos, UploadQueue } from "./uploads";
-import type { LeagueView } from "./viewTypes";
+import { countUnsynced, getFailurePhase, type SyncStatus } from "./syncStatus";
+import { UploadQueue } from "./uploads";
 
-export type SyncPhase = "synced" | "syncing" | "offline" | "error" | "updateRequired";
-
-export interface SyncStatus {
-  phase: SyncPhase;
-  /** Changes and photos that wait to be sent. */
-  pendingCount: number;
-  rejectedCount: number;
-  /** Whether the WebSocket is connected. */
-  isLive: boolean;
-  /** Whether this account has completed a pull on this device. */
-  hasPulled: boolean;
-}
-
-export interface SyncEngineOptions extends PullContext {
+interface SyncEngineOptions extends PullContext {
   services: SyncServices;
   api: ApiClient;
   credentials: Credentials;
   /** False with no valid session: the engine then only reports status. */
   isEnabled: boolean;
-}
-
-function getFailurePhase(error: unknown): SyncPhase {
-  const code = error instanceof ApiError ? error.code : null;
-  if (code === "network" || code === "timeout") return "offline";
-  return code === "update_required" ? "updateRequired" : "error";
 }
 
 /** Pushes, pulls and uploads for one account. A push and a pull never overlap. */
@@ -72,10 +52,10 @@ export class SyncEngine extends EventEmitter<{ status: [SyncStatus]; news: [News
       phase: isEnabled ? "syncing" : "synced",
       isLive: false,
       hasPulled: !isEnabled || readCursor(storage) !== undefined,
-      ...this.countUnsynced(),
+      ...countUnsynced(store.views.getState()),
     };
-    this.unsubscribeFromViews = store.views.subscribe(() =>
-      this.updateStatus(this.countUnsynced()),
+    this.unsubscribeFromViews = store.views.subscribe((views) =>
+      this.updateStatus(countUnsynced(views)),
     );
   }
 
@@ -241,18 +221,6 @@ export class SyncEngine extends EventEmitter<{ status: [SyncStatus]; news: [News
     for (const news of findNews(viewsBefore, store.views.getState(), userId)) {
       this.emit("news", news);
     }
-  }
-
-  private countUnsynced(): Pick<SyncStatus, "pendingCount" | "rejectedCount"> {
-    const views = this.options.store.views.getState().filter((view) => !view.readOnlyReason);
-    const sum = (getCount: (view: LeagueView) => number): number =>
-      views.reduce((total, view) => total + getCount(view), 0);
-    const countUploads = (view: LeagueView): number =>
-      getUnsentPhotos(view).filter((photo) => photo.syncState === "synced").length;
-    return {
-      pendingCount: sum((view) => view.pendingCount + countUploads(view)),
-      rejectedCount: sum((view) => view.rejectedCount),
-    };
   }
 
   private updateStatus(fields: Partial<SyncStatus>): void {

@@ -7,7 +7,7 @@ import { getChangeTarget, getRequiredIds } from "./changes";
  * The changes that cannot be pushed: those that the server rejected, and their dependants, which
  * need a record that only a blocked change creates.
  */
-export interface BlockedChanges {
+interface BlockedChanges {
   all: ReadonlySet<QueuedChange>;
   dependants: ReadonlySet<QueuedChange>;
 }

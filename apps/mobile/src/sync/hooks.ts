@@ -6,7 +6,7 @@ import type { KeyValueStorage } from "@/services/types";
 import type { Account, AccountManager } from "./AccountManager";
 import { useAccountManager, useSession } from "./AccountProvider";
 import type { Session } from "./Session";
-import type { SyncStatus } from "./SyncEngine";
+import type { SyncStatus } from "./syncStatus";
 import type { LeagueView } from "./viewTypes";
 
 export function useAccount(): Account {
@@ -71,7 +71,7 @@ export function useSyncStatus(): SyncStatus {
   return useSyncExternalStore(subscribe, () => engine.getStatus());
 }
 
-export interface SyncActions {
+interface SyncActions {
   /** Never rejects: `useSyncStatus` holds the outcome. */
   syncNow(): Promise<void>;
   /** Sends every rejected change and failed photo again. */

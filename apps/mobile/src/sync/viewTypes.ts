@@ -4,10 +4,10 @@ import type { LeagueRecords, LeagueReplay } from "@palmares/core";
 import type { MatchWarning, ReadOnlyReason } from "@/storage/LeagueStorage";
 import type { DeviceRecord } from "@/storage/records";
 
-export type UploadState = "queued" | "uploading" | "done" | "failed";
+type UploadState = "queued" | "uploading" | "done" | "failed";
 
-export type DevicePlayer = DeviceRecord<"players">;
-export type DeviceGame = DeviceRecord<"games">;
+type DevicePlayer = DeviceRecord<"players">;
+type DeviceGame = DeviceRecord<"games">;
 export type DeviceMatch = DeviceRecord<"matches">;
 export type DeviceChampionship = DeviceRecord<"championships">;
 export type DevicePhoto = DeviceRecord<"photos"> & {

@@ -33,7 +33,7 @@ export function ReadOnlyLeagueCard({ league, reason }: ReadOnlyLeagueCardProps):
     <Card>
       <Text variant="itemTitle">{league.name}</Text>
       <Text variant="caption" color="textMuted">
-        {t(`sync.readOnly.${reason}`)}
+        {`${t(`sync.readOnly.${reason}`)} ${t("sync.readOnly.explanation")}`}
       </Text>
       <ButtonRow>
         <Button

@@ -42,10 +42,11 @@ export const sync = {
     dismiss: "Got it",
   },
   readOnly: {
-    removed:
-      "You are no longer in this league. It stays here so that you can export what had not synced.",
-    deleted: "This league was deleted. It stays here so that you can export what had not synced.",
-    unknown: "The server no longer has this league. You can still read it and export it.",
+    removed: "You are no longer in this league.",
+    deleted: "This league was deleted.",
+    unknown: "The server no longer has this league.",
+    explanation:
+      "It stays on this phone so that you can export it, with anything that had not synced.",
     options: "Export or remove",
     export: "Export",
     remove: "Remove",

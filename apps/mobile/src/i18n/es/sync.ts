@@ -49,11 +49,11 @@ export const sync: Translation<"sync"> = {
     dismiss: "Entendido",
   },
   readOnly: {
-    removed:
-      "Ya no estás en esta liga. Sigue aquí para que puedas exportar lo que no se llegó a enviar.",
-    deleted:
-      "Esta liga se ha eliminado. Sigue aquí para que puedas exportar lo que no se llegó a enviar.",
-    unknown: "El servidor ya no tiene esta liga. Aún puedes consultarla y exportarla.",
+    removed: "Ya no estás en esta liga.",
+    deleted: "Esta liga se ha eliminado.",
+    unknown: "El servidor ya no tiene esta liga.",
+    explanation:
+      "Sigue en este móvil para que puedas exportarla, con todo lo que no se llegó a enviar.",
     options: "Exportar o quitar",
     export: "Exportar",
     remove: "Quitar",
@@ -119,7 +119,7 @@ export const sync: Translation<"sync"> = {
     round: "Ronda",
     isRated: "Puntúa",
     note: "Nota",
-    none: "nada",
+    none: "sin indicar",
     yes: "sí",
     no: "no",
     wonTogether: "{{players}} ganaron en equipo",
