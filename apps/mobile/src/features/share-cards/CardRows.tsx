@@ -38,16 +38,18 @@ export function CardRows({ rows }: { rows: readonly CardRow[] }): ReactElement {
             </Text>
           )}
           <PlayerAvatar playerId={playerId} size={26} />
-          <Text variant="itemTitle" style={styles.name}>
-            {getPlayer(playerId).name}
-          </Text>
-          {detail !== undefined && (
-            <Text variant="caption" color="textMuted" style={styles.figure}>
-              {detail}
+          <Column fill>
+            <Text variant="itemTitle" style={styles.name}>
+              {getPlayer(playerId).name}
             </Text>
-          )}
+            {detail !== undefined && (
+              <Text variant="caption" color="textMuted">
+                {detail}
+              </Text>
+            )}
+          </Column>
           {value !== undefined && (
-            <Text variant="smallValue" align="right" style={[styles.figure, styles.value]}>
+            <Text variant="smallValue" align="right" style={styles.value}>
               {value}
             </Text>
           )}
@@ -105,7 +107,6 @@ const useStyles = createThemedStyles((colors) => ({
   list: { borderTopWidth: 1, borderTopColor: colors.border },
   row: { paddingVertical: getSpace(1.5), borderBottomWidth: 1, borderBottomColor: colors.border },
   rank: { minWidth: 18, flexShrink: 0 },
-  name: { flex: 1, minWidth: 0, fontSize: 16, lineHeight: 20 },
-  figure: { flexShrink: 0, maxWidth: "30%" },
-  value: { minWidth: 32 },
+  name: { fontSize: 16, lineHeight: 20 },
+  value: { flexShrink: 0 },
 }));

@@ -1,7 +1,7 @@
 import Share2 from "lucide-react-native/icons/share-2";
 import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useServices } from "@/services/context";
 import { getSpace, themeColors, ThemeOverride } from "@/theme";
@@ -22,6 +22,8 @@ interface ShareCardSheetProps extends ShareSheetProps {
   children: ReactNode;
 }
 
+// On a narrow phone the card takes the sheet's gutters too.
+const IMAGE_WIDTH = 350;
 // In code points. A game's name alone can exceed the 255 bytes that a file name may have.
 const MAX_IMAGE_NAME_LENGTH = 48;
 
@@ -35,6 +37,7 @@ export function ShareCardSheet({
   const { t } = useTranslation();
   const { sharing } = useServices();
   const imageRef = useRef<View>(null);
+  const imageSize = { width: Math.min(IMAGE_WIDTH, useWindowDimensions().width) };
   const [status, setStatus] = useState<"idle" | "sharing" | "failed">("idle");
 
   function shareImage(): void {
@@ -69,7 +72,7 @@ export function ShareCardSheet({
       }
     >
       {/* Android cannot capture a view that layout flattening has removed. */}
-      <View ref={imageRef} collapsable={false} style={styles.image}>
+      <View ref={imageRef} collapsable={false} style={[styles.image, imageSize]}>
         <ThemeOverride value="dark">{children}</ThemeOverride>
       </View>
     </Sheet>
@@ -77,5 +80,9 @@ export function ShareCardSheet({
 }
 
 const styles = StyleSheet.create({
-  image: { padding: getSpace(3.5), backgroundColor: themeColors.dark.background },
+  image: {
+    alignSelf: "center",
+    padding: getSpace(3.5),
+    backgroundColor: themeColors.dark.background,
+  },
 });

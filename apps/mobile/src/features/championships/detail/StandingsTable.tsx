@@ -120,7 +120,7 @@ const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1, minWidth: 0 },
   rank: { minWidth: 18, flexShrink: 0 },
   name: { marginLeft: getSpace(1) },
-  longName: { fontSize: 15, lineHeight: 20 },
+  longName: { marginLeft: 0, fontSize: 15, lineHeight: 20 },
   figure: { flexShrink: 0, textAlign: "right" },
   points: { minWidth: 58 },
 }));
