@@ -97,6 +97,8 @@ export class RecordStore {
     if (!league) return;
     this.discardBlocked(league, changeId);
     this.publish([leagueId]);
+    // With its creation discarded, the league's other changes could be neither shown nor pushed.
+    if (!this.getView(leagueId)) this.discardLeague(leagueId);
   }
 
   dismissWarning(leagueId: string, matchId: string): void {

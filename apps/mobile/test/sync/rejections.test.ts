@@ -1,6 +1,6 @@
 import { getRating } from "@palmares/core";
 
-import { createSyncedLeague, PLAYED_AT } from "./testDevice";
+import { buildTestLeague, createSyncedLeague, PLAYED_AT } from "./testDevice";
 import { buildGuestSave, buildResults } from "../../dev/demo/changeBuilders";
 
 const FUTURE = { playedAt: "2999-01-01T00:00:00.000Z" };
@@ -147,4 +147,18 @@ test("discarding a rejected guest keeps the match that needs them", async () => 
   await device.sync();
 
   expect(device.view.rejectedMatches).toMatchObject([{ id: matchId }]);
+});
+
+test("discarding a rejected new league leaves none of its changes behind", async () => {
+  const { device, server } = await createSyncedLeague();
+  const { leagueId, changes } = buildTestLeague("Office Lunch");
+  const { store, storage } = device.session;
+  server.getRejectionCode = () => "invalid_record";
+  store.saveChanges(leagueId, changes);
+  await device.sync();
+
+  store.discardChange(leagueId, store.getView(leagueId)!.unsyncedChanges[0]!.change.changeId);
+  await device.sync();
+
+  expect(storage.getAllKeys().filter((key) => key.includes(leagueId))).toEqual([]);
 });
