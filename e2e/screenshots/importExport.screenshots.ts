@@ -76,19 +76,22 @@ test("import a spreadsheet", async ({ page, t, capture }) => {
   await expect(page.getByText(t("importExport.players.title"))).toBeVisible();
   await capture("import-players");
 
-  // Slowed down to catch the import under way, and offline to spare the server its matches.
+  // Slowed down to catch the import under way; its storage fills up shortly before the end.
   await page.context().setOffline(true);
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    let remainingWriteCount = 13;
+    Storage.prototype.setItem = function (key, value) {
+      if (--remainingWriteCount < 0) throw new Error("storage is full");
+      setItem.call(this, key, value);
+    };
+  });
   const devTools = await page.context().newCDPSession(page);
-  await devTools.send("Emulation.setCPUThrottlingRate", { rate: 8 });
+  await devTools.send("Emulation.setCPUThrottlingRate", { rate: 12 });
   await getButton(t("importExport.players.action", { count: ROW_COUNT + 1 })).click();
   await expect(page.getByText(t("importExport.progress.importing"), { exact: true })).toBeVisible();
   await capture("import-progress");
 
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new Error("storage is full");
-    };
-  });
   await devTools.send("Emulation.setCPUThrottlingRate", { rate: 1 });
   await expect(getButton(t("common.retry"))).toBeVisible();
   await capture("import-failed");

@@ -7,6 +7,7 @@ import Table from "lucide-react-native/icons/table";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CheckMark } from "@/features/matches/editor/CheckMark";
 import { getLanguage } from "@/i18n/createI18n";
 import { getLocalDay } from "@/i18n/format";
 import { useServices } from "@/services/context";
@@ -20,7 +21,6 @@ import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 
-import { CheckIcon } from "./CheckIcon";
 import { waitForPaint } from "./waitForPaint";
 import { LeagueTopBar } from "../league-home/LeagueTopBar";
 import { useCurrentLeague } from "../league-home/useCurrentLeague";
@@ -65,7 +65,7 @@ function FormatCard({
             <Column fill>
               <Text variant="sheetTitle">{title}</Text>
             </Column>
-            <CheckIcon isChecked={isSelected} />
+            <CheckMark isChecked={isSelected} />
           </Row>
           <Text variant="caption" color="textMuted">
             {help}

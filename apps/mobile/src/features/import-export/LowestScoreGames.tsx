@@ -4,13 +4,13 @@ import ArrowDown01 from "lucide-react-native/icons/arrow-down-0-1";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CheckMark } from "@/features/matches/editor/CheckMark";
 import { useFormatter } from "@/i18n/format";
 import { Button } from "@/ui/Button";
 import { ListRow } from "@/ui/ListRow";
 import { MenuRow } from "@/ui/MenuRow";
 import { Sheet } from "@/ui/Sheet";
 
-import { CheckIcon } from "./CheckIcon";
 import type { MappingProps } from "./ColumnQuestions";
 
 /** Shown only when scores decide the finishing order. */
@@ -55,7 +55,7 @@ export function LowestScoreGames({ table, mapping, onChange }: MappingProps): Re
             <ListRow
               title={name}
               isChecked={isChecked}
-              trailing={<CheckIcon isChecked={isChecked} />}
+              trailing={<CheckMark isChecked={isChecked} />}
               onPress={() => toggleGame(key, isChecked)}
             />
           )}

@@ -1,13 +1,11 @@
 import type { EarlierImport, ImportFile } from "@palmares/core/import-export";
 import { useRouter } from "expo-router";
 import ChartColumn from "lucide-react-native/icons/chart-column";
-import FileUp from "lucide-react-native/icons/file-up";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import Table from "lucide-react-native/icons/table";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { Icon } from "@/ui/Icon";
 import { ListRow } from "@/ui/ListRow";
@@ -16,6 +14,7 @@ import { Screen } from "@/ui/Screen";
 import { Section } from "@/ui/Section";
 
 import { EarlierImports } from "./EarlierImports";
+import { PickFileButton } from "./PickFileButton";
 import { useFilePicker } from "./useFilePicker";
 import { LeagueTopBar } from "../league-home/LeagueTopBar";
 import { useCurrentLeague } from "../league-home/useCurrentLeague";
@@ -32,7 +31,7 @@ export function PickStep({ onRead, onUndo }: PickStepProps): ReactElement {
   const router = useRouter();
   const { isLocal } = useCurrentLeague();
   const [isBackup, setIsBackup] = useState(false);
-  const { pickFile, isBusy, errorMessage } = useFilePicker((file, fileName) => {
+  const picker = useFilePicker((file, fileName) => {
     if (file.kind === "backup") setIsBackup(true);
     else onRead(file, fileName);
   });
@@ -43,19 +42,14 @@ export function PickStep({ onRead, onUndo }: PickStepProps): ReactElement {
 
   const footer = (
     <>
-      {errorMessage && <Notice tone="error" message={errorMessage} />}
-      {isBackup && !errorMessage && (
+      {picker.errorMessage && <Notice tone="error" message={picker.errorMessage} />}
+      {isBackup && !picker.errorMessage && (
         <Notice
           message={t("importExport.pick.backup")}
           action={isLocal ? undefined : restoreAction}
         />
       )}
-      <Button
-        icon={FileUp}
-        label={t("importExport.pick.action")}
-        isLoading={isBusy}
-        onPress={pickFile}
-      />
+      <PickFileButton picker={picker} />
     </>
   );
   return (

@@ -8,12 +8,12 @@ import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CheckMark } from "@/features/matches/editor/CheckMark";
 import { Column } from "@/ui/Layout";
 import { ListRow } from "@/ui/ListRow";
 import { Sheet } from "@/ui/Sheet";
 import { TextField } from "@/ui/TextField";
 
-import { CheckIcon } from "./CheckIcon";
 import { TargetAvatar } from "./TargetAvatar";
 import { useCurrentLeague } from "../league-home/useCurrentLeague";
 import { useSortedPlayers } from "../members/useSortedPlayers";
@@ -92,7 +92,7 @@ export function PlayerTargetSheet({
               subtitle={description}
               accessibilityLabel={description ? `${name}, ${description}` : name}
               leading={<TargetAvatar playerId={id} />}
-              trailing={<CheckIcon isChecked={id === selectedId} />}
+              trailing={<CheckMark isChecked={id === selectedId} />}
               isChecked={id === selectedId}
               onPress={() => onSelect(id)}
             />

@@ -5,18 +5,17 @@ import {
 } from "@palmares/core/import-export";
 import { Redirect } from "expo-router";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
-import FileUp from "lucide-react-native/icons/file-up";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useServices } from "@/services/context";
 import { useAccount, useLeagues } from "@/sync";
-import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { TopBar } from "@/ui/TopBar";
 
+import { PickFileButton } from "./PickFileButton";
 import { ProgressScreen } from "./ProgressScreen";
 import { RestoreForm } from "./RestoreForm";
 import { useBatchedSave } from "./useBatchedSave";
@@ -34,21 +33,16 @@ function PickBackup({
   const isLocal = useAccount().status === "local";
   const isLocalLimitReached = useLeagues().length > 0 && isLocal;
   const [isOtherFile, setIsOtherFile] = useState(false);
-  const { pickFile, isBusy, errorMessage } = useFilePicker((file) => {
+  const picker = useFilePicker((file) => {
     if (file.kind === "backup") onRead(file.backup);
     else setIsOtherFile(true);
   });
-  const problem = errorMessage ?? (isOtherFile ? t("importExport.restore.notBackup") : null);
+  const problem = picker.errorMessage ?? (isOtherFile ? t("importExport.restore.notBackup") : null);
 
   const footer = !isLocalLimitReached && (
     <>
       {problem && <Notice tone="error" message={problem} />}
-      <Button
-        icon={FileUp}
-        label={t("importExport.pick.action")}
-        isLoading={isBusy}
-        onPress={pickFile}
-      />
+      <PickFileButton picker={picker} />
     </>
   );
   return (

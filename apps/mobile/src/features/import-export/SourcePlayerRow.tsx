@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { CheckMark } from "@/features/matches/editor/CheckMark";
 import { MIN_TOUCH_SIZE } from "@/theme";
 import { Icon } from "@/ui/Icon";
 import { Column, Row } from "@/ui/Layout";
 import { ListRow } from "@/ui/ListRow";
 import { Touchable } from "@/ui/Touchable";
 
-import { CheckIcon } from "./CheckIcon";
 import { TargetAvatar } from "./TargetAvatar";
 
 interface SourcePlayerRowProps {
@@ -47,7 +47,7 @@ export function SourcePlayerRow({
           onPress={onToggleGroup}
           style={styles.checkbox}
         >
-          <CheckIcon isChecked={isInGroup} />
+          <CheckMark isChecked={isInGroup} />
         </Touchable>
       )}
       <Column fill>

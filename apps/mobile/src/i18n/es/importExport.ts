@@ -33,7 +33,7 @@ export const importExport: Translation<"importExport"> = {
     no_plays: "No hay partidas en ese archivo.",
     invalid_quotes:
       "Muchas filas tienen comillas sin cerrar, desde la línea {{location}}. Guárdalo otra vez como CSV.",
-    unreadable: "No se ha podido abrir el archivo. Guárdalo en este móvil e inténtalo de nuevo.",
+    unreadable: "No se ha podido abrir el archivo. Guárdalo en este teléfono e inténtalo de nuevo.",
   },
   earlier: {
     title: "Importaciones anteriores",
@@ -198,7 +198,7 @@ export const importExport: Translation<"importExport"> = {
     noMatches: "Todavía no hay partidas para una hoja de cálculo.",
     action: "Exportar",
     failed:
-      "No se ha podido compartir el archivo. Libera espacio en el móvil e inténtalo de nuevo.",
+      "No se ha podido compartir el archivo. Libera espacio en el teléfono e inténtalo de nuevo.",
   },
   restore: {
     title: "Restaurar una liga",

@@ -77,7 +77,7 @@ function convertGame(source: BgStatsGame): ScoredGame {
       thumbnailUrl: source.urlThumb ?? null,
       isLowestScoreBest: !source.highestWins && !source.noPoints,
     },
-    isCooperative: source.cooperative === true,
+    isCooperative: Boolean(source.cooperative),
   };
 }
 
@@ -121,7 +121,7 @@ function getOutcome(
   participants: readonly Participant[],
   { game, isCooperative }: ScoredGame,
 ): PlayOutcome {
-  const scoring = SCORING_SETTINGS[(play.scoringSetting ?? 0) % 8];
+  const scoring = SCORING_SETTINGS[(play.scoringSetting || 0) % 8];
   const hasWinner = play.playerScores.some(({ winner }) => winner);
   if (isCooperative || scoring?.isCooperative) {
     const isSharedResult = !hasWinner || play.playerScores.every(({ winner }) => winner);

@@ -1,9 +1,9 @@
 import { z } from "zod";
 
-// An optional key may be absent, null or "", and BG Stats has written flags as 0 and 1.
-const flag = z.coerce.boolean().optional();
+// An optional key may be absent, null or "". A flag is set when it is truthy.
+const flag = z.unknown().optional();
 const optionalText = z.string().nullish();
-const optionalNumber = z.coerce.number().optional();
+const optionalNumber = z.union([z.number(), z.literal("")]).nullish();
 
 const gameSchema = z.object({
   id: z.number(),
