@@ -86,7 +86,7 @@ describe("a BG Stats export", () => {
   test("keeps only the matches of the ticked players", async () => {
     const app = await openPlayersStep();
 
-    fireEvent(screen.getByRole("switch", { name: "Only my group's matches" }), "valueChange", true);
+    fireEvent(screen.getByLabelText("Only my group's matches"), "valueChange", true);
     await app.user.press(screen.getByRole("checkbox", { name: "Lucía is in my group" }));
 
     expect(screen.getByRole("button", { name: "Import 2 matches" })).toBeEnabled();
@@ -95,11 +95,7 @@ describe("a BG Stats export", () => {
   test("archives the one-off visitors on request", async () => {
     const app = await openPlayersStep();
 
-    fireEvent(
-      screen.getByRole("switch", { name: "Archive one-off visitors" }),
-      "valueChange",
-      true,
-    );
+    fireEvent(screen.getByLabelText("Archive one-off visitors"), "valueChange", true);
     await finishImport(app);
 
     const archived = readStoredLeague(app).records.players.filter(({ archivedAt }) => archivedAt);
