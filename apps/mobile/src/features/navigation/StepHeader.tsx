@@ -1,7 +1,7 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Platform, View } from "react-native";
+import { View } from "react-native";
 
 import { createThemedStyles, getSpace, MIN_TOUCH_SIZE } from "@/theme";
 import { Icon } from "@/ui/Icon";
@@ -9,6 +9,8 @@ import { Column, Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
 import { TopBar } from "@/ui/TopBar";
 import { Touchable } from "@/ui/Touchable";
+
+import { useAndroidBack } from "./useAndroidBack";
 
 interface StepHeaderProps<Step> {
   steps: readonly Step[];
@@ -34,14 +36,7 @@ export function StepHeader<Step extends string>({
     stepCount: steps.length,
   });
 
-  useEffect(() => {
-    if (Platform.OS !== "android" || previousStep === undefined) return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      setStep(previousStep);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [previousStep, setStep]);
+  useAndroidBack(previousStep === undefined ? null : () => setStep(previousStep));
 
   const progressText = (
     <Text variant="label" color="textMuted" maxFontSizeMultiplier={1.3}>
