@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
-import { readSignInCode } from "../../apps/mobile/dev/demo/apiClient";
 import { API_URL } from "./settings";
+import { readSignInCode } from "../../apps/mobile/dev/demo/apiClient";
 
 /** Goes through the sign-in screen, which must be open. A new account needs `displayName`. */
 export async function completeSignIn(

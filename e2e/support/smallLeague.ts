@@ -1,3 +1,4 @@
+import { createAccount } from "./accounts";
 import {
   type ApiSession,
   joinLeague,
@@ -11,7 +12,6 @@ import {
   buildMatchSave,
   buildResults,
 } from "../../apps/mobile/dev/demo/changeBuilders";
-import { createAccount } from "./accounts";
 
 export interface SmallLeague {
   leagueId: string;
