@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { useFontScale } from "./fontScale";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 
@@ -13,7 +14,7 @@ const MIN_COLUMN_PERCENT = 28;
 /** A few figures side by side, each over its caption. */
 export function StatRow({ stats }: StatRowProps): ReactElement {
   // Equal columns, three to a line, and fewer as the text grows.
-  const flexBasis = `${MIN_COLUMN_PERCENT * useWindowDimensions().fontScale}%` as const;
+  const flexBasis = `${MIN_COLUMN_PERCENT * useFontScale()}%` as const;
   return (
     <Row gap={1} align="flex-start" wrap>
       {stats.map(({ label, value }) => (

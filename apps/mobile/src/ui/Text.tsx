@@ -1,7 +1,9 @@
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import { type ColorName, textStyles, type TextVariant, useColors } from "@/theme";
+
+import { FontScalingContext } from "./fontScale";
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,6 +25,7 @@ export function Text({
   const textStyle = textStyles[variant];
   return (
     <NativeText
+      allowFontScaling={use(FontScalingContext)}
       maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / textStyle.fontSize)}
       style={[styles.text, textStyle, { color: colors[color], textAlign: align }, style]}
       {...props}
