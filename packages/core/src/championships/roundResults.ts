@@ -1,5 +1,6 @@
 import type { Championship, Round } from "@palmares/api-schema";
 
+import { getMergedIds, type MergedIds, resolvePlayerId } from "../players";
 import type { LeagueReplay, MatchOutcome } from "../ratings/types";
 
 export interface RoundResult {
@@ -20,12 +21,16 @@ export function getRoundResults(replay: LeagueReplay, championship: Championship
     outcomesByRoundId.get(outcome.match.roundId)?.push(outcome);
   }
   const frozenPlayerIds = new Set(championship.finalStandings?.map(({ playerId }) => playerId));
+  // A player in the final standings keeps their own points even if they were merged since.
+  const mergedIds = getMergedIds(
+    replay.records.players.filter(({ id }) => !frozenPlayerIds.has(id)),
+  );
 
   return [...championship.rounds]
     .sort((first, second) => first.index - second.index)
     .map((round) => {
       const outcomes = outcomesByRoundId.get(round.id) ?? [];
-      const pointsByPlayerId = sumPoints(outcomes, championship.pointsTable, frozenPlayerIds);
+      const pointsByPlayerId = sumPoints(outcomes, championship.pointsTable, mergedIds);
       const topPoints = Math.max(...pointsByPlayerId.values());
       const winnerIds = [...pointsByPlayerId.keys()].filter(
         (playerId) => pointsByPlayerId.get(playerId) === topPoints,
@@ -34,21 +39,19 @@ export function getRoundResults(replay: LeagueReplay, championship: Championship
     });
 }
 
-/** A player in `frozenPlayerIds` keeps their own points even if they were merged since. */
 function sumPoints(
   outcomes: readonly MatchOutcome[],
   pointsTable: readonly number[],
-  frozenPlayerIds: ReadonlySet<string>,
+  mergedIds: MergedIds,
 ): Map<string, number> {
   const pointsByPlayerId = new Map<string, number>();
-  for (const { match, isRated, results } of outcomes) {
+  for (const { match, isRated } of outcomes) {
     if (!isRated) continue;
-    results.forEach((result, index) => {
-      const storedId = match.results[index]?.playerId ?? result.playerId;
-      const playerId = frozenPlayerIds.has(storedId) ? storedId : result.playerId;
+    for (const result of match.results) {
+      const playerId = resolvePlayerId(mergedIds, result.playerId);
       const points = pointsTable[result.position - 1] ?? 0;
       pointsByPlayerId.set(playerId, (pointsByPlayerId.get(playerId) ?? 0) + points);
-    });
+    }
   }
   return pointsByPlayerId;
 }

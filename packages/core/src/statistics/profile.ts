@@ -35,13 +35,9 @@ export interface PlayerProfile extends ResultTally {
   currentStreak: number;
   /** Index 0 counts first positions; the last index is the player's lowest finish. */
   positionCounts: number[];
-  /** Unrated matches included. */
-  playCount: number;
   /** Most played first, then most recently played. */
   games: PlayerGameRecord[];
-  favouriteGameId: string | null;
-  /** Most frequent first. */
-  opponents: OpponentRecord[];
+  favouriteGame: PlayerGameRecord | null;
   toughestOpponent: OpponentRecord | null;
   titles: Championship[];
   badges: BadgeProgress[];
@@ -56,7 +52,6 @@ export function getPlayerProfile(replay: LeagueReplay, playerId: string): Player
     playCount: gameResults.length,
     ...tallyResults(gameResults),
   }));
-  const opponents = getOpponentRecords(replay, resolvedId);
   return {
     playerId: resolvedId,
     rating: getRating(replay, resolvedId),
@@ -68,11 +63,9 @@ export function getPlayerProfile(replay: LeagueReplay, playerId: string): Player
       rating: ratingAfter,
       at: match.playedAt,
     })),
-    playCount: results.length,
     games,
-    favouriteGameId: games[0]?.gameId ?? null,
-    opponents,
-    toughestOpponent: findToughestOpponent(opponents),
+    favouriteGame: games[0] ?? null,
+    toughestOpponent: findToughestOpponent(getOpponentRecords(replay, resolvedId)),
     titles: getTitles(replay, resolvedId),
     badges: getBadgeProgress(replay, resolvedId),
   };

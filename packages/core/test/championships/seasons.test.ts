@@ -60,6 +60,24 @@ describe("a season's table", () => {
       { playerId: "B", roundScores: [null, { points: 7 }, null, null] },
     ]);
   });
+
+  it("keeps a merged guest's round points when their target is merged after the finish", () => {
+    const matches = [buildRoundMatch(1, { A: 1, C: 2 })];
+    const season = buildSeason([buildRoundMatch(1, { B: 1, C: 2 })]);
+    const players = [
+      buildPlayer("A", { mergedIntoId: "B" }),
+      buildPlayer("B", { mergedIntoId: "Member" }),
+      buildPlayer("C"),
+      buildPlayer("Member"),
+    ];
+
+    const { standings } = getTable({ players, matches }, season);
+
+    expect(standings[0]).toMatchObject({
+      playerId: "B",
+      roundScores: [{ points: 10 }, null, null, null],
+    });
+  });
 });
 
 describe("getSeasons", () => {

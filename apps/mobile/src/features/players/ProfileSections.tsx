@@ -1,5 +1,5 @@
 import type { Championship } from "@palmares/api-schema";
-import type { PlayerGameRecord, PlayerProfile } from "@palmares/core";
+import { getDuelCount, type PlayerGameRecord, type PlayerProfile } from "@palmares/core";
 import { useRouter } from "expo-router";
 import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactElement } from "react";
@@ -49,30 +49,30 @@ export function ProfileStatistics({ profile }: { profile: PlayerProfile }): Reac
 }
 
 export function ProfileHighlights({ profile }: { profile: PlayerProfile }): ReactElement | null {
-  const { playerId, toughestOpponent } = profile;
+  const { playerId, favouriteGame, toughestOpponent } = profile;
   const { t } = useTranslation();
   const router = useRouter();
   const leagueId = useCurrentLeague().records.league.id;
   const getGame = useGameDirectory();
   const getPlayer = usePlayerDirectory();
-  const [favourite] = profile.games;
-  if (!favourite) return null;
+  if (!favouriteGame) return null;
   return (
     <Column>
       <HighlightRow
         label={t("players.profile.favouriteGame")}
-        title={getGame(favourite.gameId).name}
-        detail={t("players.playCount", { count: favourite.playCount })}
-        leading={<GameTile game={getGame(favourite.gameId)} size={LEADING_SIZE} />}
-        onPress={() => router.push(`/league/${leagueId}/game/${favourite.gameId}`)}
+        title={getGame(favouriteGame.gameId).name}
+        detail={t("players.playCount", { count: favouriteGame.playCount })}
+        leading={<GameTile game={getGame(favouriteGame.gameId)} size={LEADING_SIZE} />}
+        onPress={() => router.push(`/league/${leagueId}/game/${favouriteGame.gameId}`)}
       />
       {toughestOpponent && (
         <HighlightRow
           label={t("players.profile.toughestOpponent")}
           title={getPlayer(toughestOpponent.opponentId).name}
           detail={t("players.profile.opponentRecord", {
-            ahead: toughestOpponent.aheadCount,
-            behind: toughestOpponent.behindCount,
+            // The row names the opponent, so it counts from their side.
+            ahead: toughestOpponent.behindCount,
+            total: getDuelCount(toughestOpponent),
           })}
           leading={<PlayerAvatar playerId={toughestOpponent.opponentId} size={LEADING_SIZE} />}
           onPress={() =>

@@ -14,7 +14,7 @@ export const players = {
     games: "Games",
     favouriteGame: "Favourite game",
     toughestOpponent: "Toughest opponent",
-    opponentRecord: "{{ahead}} ahead · {{behind}} behind",
+    opponentRecord: "ahead in {{ahead}} of {{total}}",
     positions: "Finishing positions",
     positionLabel: "{{position}}: {{matches}}",
     titles: "Titles",

@@ -2,8 +2,8 @@ import type { Translation } from "../types";
 
 export const players: Translation<"players"> = {
   showMore: "Ver más",
-  playCount_one: "{{count, number}} jugada",
-  playCount_other: "{{count, number}} jugadas",
+  playCount_one: "{{count, number}} partida",
+  playCount_other: "{{count, number}} partidas",
   profile: {
     rank: "{{rank}} de {{total}}",
     ratingLabel: "Puntuación {{rating}}",
@@ -16,7 +16,7 @@ export const players: Translation<"players"> = {
     games: "Juegos",
     favouriteGame: "Juego favorito",
     toughestOpponent: "Rival más difícil",
-    opponentRecord: "{{ahead}} por delante · {{behind}} por detrás",
+    opponentRecord: "por delante en {{ahead}} de {{total}}",
     positions: "Puestos finales",
     positionLabel: "{{position}}: {{matches}}",
     titles: "Títulos",
@@ -45,7 +45,7 @@ export const players: Translation<"players"> = {
       first_match: "Primera partida",
       matches_10: "Habitual",
       matches_50: "Veteranía",
-      matches_100: "Centurión",
+      matches_100: "Club de las cien",
       win_streak_5: "Cinco seguidas",
       beat_top_rated: "La gran sorpresa",
       distinct_games_10: "Ludoteca",
@@ -82,7 +82,7 @@ export const players: Translation<"players"> = {
     },
     noOpponent: {
       title: "Hacen falta dos",
-      message: "Invita a alguien o añade un invitado en Miembros y anota vuestra primera partida.",
+      message: "Invita a alguien o añade un invitado en Miembros y anota la primera partida.",
     },
   },
   game: {
