@@ -17,6 +17,13 @@ async function mergeTomInto(page, targetName) {
   await page.getByRole("button", { name: "Merge", exact: true }).click();
 }
 
+async function removeDiego(page) {
+  await page.getByRole("button", { name: /^Diego/ }).click();
+  await page.getByRole("button", { name: "Remove from league" }).click();
+  await expect(page.getByText("Remove Diego?")).toBeVisible();
+  await page.getByRole("button", { name: "Remove from league" }).click();
+}
+
 test("a merged guest's matches count for the member", async ({ page }) => {
   await mergeTomInto(page, "Diego");
 
@@ -50,15 +57,38 @@ test("a merge while offline asks for a connection", async ({ page }) => {
 });
 
 test("removing a member archives them and replaces the join code", async ({ page }) => {
-  await page.getByRole("button", { name: /^Diego/ }).click();
-  await page.getByRole("button", { name: "Remove from league" }).click();
-  await expect(page.getByText("Remove Diego?")).toBeVisible();
-  await page.getByRole("button", { name: "Remove from league" }).click();
+  await removeDiego(page);
   await expect(page.getByRole("dialog")).toBeHidden();
 
   await expect(page.getByRole("heading", { name: "Archived · 1" })).toBeVisible();
   const { joinCode } = (await pullLeague(league.marta, league.leagueId)).league;
   expect(joinCode).not.toBe(league.joinCode);
+});
+
+test("a removal whose new join code failed can be completed", async ({ page }) => {
+  await page.route("**/join-code", (route) => route.abort(), { times: 1 });
+  await removeDiego(page);
+  await expect(page.getByRole("alert")).toContainText("the old join code still works");
+
+  await page.getByRole("button", { name: "Remove from league" }).click();
+
+  await expect(page.getByRole("dialog")).toBeHidden();
+  const { joinCode } = (await pullLeague(league.marta, league.leagueId)).league;
+  expect(joinCode).not.toBe(league.joinCode);
+});
+
+test("a league that is deleted under an open sheet says so and leads to the list", async ({
+  page,
+}) => {
+  await page.getByRole("button", { name: "Add guest" }).click();
+
+  await league.marta.client.DELETE("/leagues/{league_id}", {
+    params: { path: { league_id: league.leagueId } },
+  });
+
+  await expect(page.getByText("This league is not on this phone")).toBeVisible();
+  await page.getByRole("button", { name: "Go to my leagues" }).click();
+  await expect(page.getByRole("heading", { name: "Create your first league" })).toBeVisible();
 });
 
 test("ownership passes to another member", async ({ page }) => {

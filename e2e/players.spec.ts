@@ -36,20 +36,16 @@ test(
   },
 );
 
-test(
-  "a sixth win in a row does not earn the streak badge again",
-  { tag: "@acceptance-10" },
-  async ({ page }) => {
-    const { leagueUrl, matchIds } = await openStandings(page, repeatMatch(5, MARTA_WINS));
-    await page.goto(`${leagueUrl}/log?rematchOf=${matchIds[4]}`);
+test("a sixth win in a row does not earn the streak badge again", async ({ page }) => {
+  const { leagueUrl, matchIds } = await openStandings(page, repeatMatch(5, MARTA_WINS));
+  await page.goto(`${leagueUrl}/log?rematchOf=${matchIds[4]}`);
 
-    await getButton(page, "Marta").click();
-    await getButton(page, "Save match").click();
+  await getButton(page, "Marta").click();
+  await getButton(page, "Save match").click();
 
-    await expect(page.getByText("6 wins in a row")).toBeVisible();
-    await expect(page.getByText("New badge")).toHaveCount(0);
-  },
-);
+  await expect(page.getByText("6 wins in a row")).toBeVisible();
+  await expect(page.getByText("New badge")).toHaveCount(0);
+});
 
 test("the standings lead to a profile, its toughest rivalry and a game's page", async ({
   page,
@@ -61,7 +57,7 @@ test("the standings lead to a profile, its toughest rivalry and a game's page", 
 
   await page.getByRole("button", { name: /Marta, rating/ }).click();
   await expect(page.getByLabel("Win rate: 67%")).toBeVisible();
-  await page.getByRole("button", { name: /^Toughest opponent: Priya/ }).click();
+  await page.getByRole("button", { name: "Toughest opponent: Priya, ahead in 1 of 1" }).click();
   await expect(page.getByLabel("Marta 0, Priya 1, tied 0", { exact: true })).toBeVisible();
   await page.getByLabel("Opponent: Priya", { exact: true }).click();
   await page.getByLabel("Diego", { exact: true }).click();

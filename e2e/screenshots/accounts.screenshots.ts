@@ -1,9 +1,15 @@
 import { readSignInCode } from "../../apps/mobile/dev/demo/apiClient";
-import { createEmail } from "../support/accounts";
+import { createAccount, createEmail } from "../support/accounts";
 import { configureDevice, restoreSession } from "../support/fixtures";
+import { pressButton } from "../support/pressButton";
 import { expect, test } from "../support/screenshots";
 import { API_URL } from "../support/settings";
 import { seedSmallLeague } from "../support/smallLeague";
+
+async function requestCode(page, t, email) {
+  await page.getByLabel(t("auth.email.label"), { exact: true }).fill(email);
+  await pressButton(page, t("auth.email.submit"));
+}
 
 test("sign-in", async ({ page, t, capture }) => {
   const email = createEmail("Marta");
@@ -63,11 +69,46 @@ test("local-only mode", async ({ page, t, capture }) => {
 
   await page.getByRole("button", { name: t("common.discard.cancel") }).click();
   await page.getByRole("button", { name: t("leagues.form.submit") }).click();
+  await page.waitForURL("**/standings");
+  const inviteUrl = page.url().replace("standings", "invite");
   await page.getByRole("button", { name: t("leagues.tabs.leagues"), exact: true }).click();
   await capture("leagues-local");
 
   await page.getByRole("tab", { name: t("leagues.tabs.settings") }).click();
   await capture("settings-local");
+
+  await page.goto(inviteUrl);
+  await expect(page.getByText(t("leagues.unshared.localTitle"))).toBeVisible();
+  await capture("invite-local");
+
+  const { email } = await createAccount("Marta");
+  await pressButton(page, t("auth.welcome.signIn"));
+  await requestCode(page, t, email);
+  await expect(page.getByLabel(t("auth.code.label"))).toBeVisible();
+  await page.getByLabel(t("auth.code.label")).fill(await readSignInCode(API_URL, email));
+  await expect(page.getByText(t("leagues.move.confirm"))).toBeVisible();
+  await capture("leagues-move-offer");
+});
+
+test("sign-in timeout", async ({ page, t, capture }) => {
+  await page.route("**/auth/code", () => undefined);
+  await page.goto("/sign-in");
+  await requestCode(page, t, "marta@example.com");
+  await expect(page.getByText(t("errors.timeout"))).toBeVisible({ timeout: 30_000 });
+  await capture("sign-in-timeout");
+});
+
+test("expired session", async ({ page, t, capture }) => {
+  const marta = await createAccount("Marta");
+  await marta.client.POST("/auth/sign-out");
+  await restoreSession(page, marta);
+  await page.goto("/settings");
+  await expect(page.getByRole("heading", { name: t("auth.email.title") })).toBeVisible();
+  await capture("sign-in-expired");
+
+  await pressButton(page, t("common.back"));
+  await expect(page.getByText(t("settings.expiredTitle"))).toBeVisible();
+  await capture("settings-expired");
 });
 
 test("links", async ({ page, t, capture }) => {
@@ -78,4 +119,17 @@ test("links", async ({ page, t, capture }) => {
   await page.goto("/no-such-page");
   await expect(page.getByText(t("common.notFound.title"))).toBeVisible();
   await capture("not-found");
+});
+
+test("crash", async ({ page, t, capture, pageErrors }) => {
+  const { leagueId, marta } = await seedSmallLeague();
+  await restoreSession(page, marta);
+  await page.addInitScript(() => {
+    Object.defineProperty(Intl.DateTimeFormat.prototype, "format", { value: undefined });
+  });
+  await page.goto(`/league/${leagueId}/rivalry`);
+  await expect(page.getByText(t("common.crash.title"))).toBeVisible();
+  await capture("crash");
+
+  expect(pageErrors.splice(0).join()).toContain("format is not a function");
 });

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
 
 import { createFakeServices } from "../fakes/createFakeServices";
 import {
@@ -90,4 +91,17 @@ test("continuing without an account makes no request", async () => {
 
   expect(await screen.findByText("Create your first league")).toBeOnTheScreen();
   expect(fetch).not.toHaveBeenCalled();
+});
+
+test("Android's back button returns from the code to the email address", async () => {
+  const platform = jest.replaceProperty(Platform, "OS", "android");
+  const addListener = jest.spyOn(BackHandler, "addEventListener");
+  await requestCode({});
+  await screen.findByLabelText("6-digit code");
+  const [, pressBack] = addListener.mock.lastCall;
+
+  act(() => void pressBack());
+
+  expect(screen.getByLabelText("Email")).toHaveDisplayValue("marta@example.com");
+  platform.restore();
 });

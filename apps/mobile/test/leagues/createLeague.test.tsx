@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
+import { buildLeagueCreate } from "../../dev/demo/changeBuilders";
 import { advanceTime, renderApp } from "../support/renderApp";
 
 async function openForm(leagueName, account = "signedIn") {
@@ -64,6 +65,14 @@ test("discarding a half-filled form leaves it", async () => {
   await user.press(screen.getByRole("button", { name: "Cancel" }));
 
   await user.press(screen.getByRole("button", { name: "Discard" }));
+
+  expect(app.getPathname()).toBe("/leagues");
+});
+
+test("a link to the form creates no second league in local-only mode", async () => {
+  const changes = [buildLeagueCreate({ name: "Friday Crew" })];
+
+  const { app } = await renderApp({ account: "local", changes, url: "/create-league" });
 
   expect(app.getPathname()).toBe("/leagues");
 });

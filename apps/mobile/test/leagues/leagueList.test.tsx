@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import {
   buildGameSave,
@@ -23,6 +23,16 @@ test("a card shows the member count and the last match date", async () => {
   await renderApp({ account: "signedIn", changes });
 
   expect(screen.getByText("1 member · played yesterday")).toBeOnTheScreen();
+});
+
+test("a card updates the last match date when the app returns on a later day", async () => {
+  const { services } = await renderApp({ account: "local", changes });
+  services.clock.advance(24 * 60 * 60 * 1000);
+
+  await act(async () => services.lifecycle.emit(true));
+
+  expect(screen.queryByText(/played yesterday/)).toBeNull();
+  expect(screen.getByText(/1 member · .*Jun/)).toBeOnTheScreen();
 });
 
 test("a card shows the leader's margin", async () => {
@@ -58,5 +68,5 @@ test("an account that has never reached the server is not told that it has no le
 test("a link to an unknown league explains itself", async () => {
   await renderApp({ account: "local", url: `/league/${creation.leagueId}/members` });
 
-  expect(screen.getByText("Nothing here")).toBeOnTheScreen();
+  expect(screen.getByText("This league is not on this phone")).toBeOnTheScreen();
 });

@@ -27,14 +27,14 @@ test("both charts have a text equivalent", async () => {
   await renderProfile([WIN, LOSS]);
 
   const name = "Rating curve: from 1000 to 999 over 2 matches, with a peak of 1016";
-  expect(screen.getByRole("slider", { name })).toBeVisible();
+  expect(screen.getByRole("adjustable", { name })).toBeVisible();
   expect(screen.getByLabelText("2nd: 1 match")).toBeVisible();
 });
 
 test("stepping back along the curve selects the earlier match", async () => {
   const { app, user, scenario } = await renderProfile([WIN, LOSS]);
 
-  fireEvent(screen.getByRole("slider"), "accessibilityAction", {
+  fireEvent(screen.getByRole("adjustable"), "accessibilityAction", {
     nativeEvent: { actionName: "decrement" },
   });
   await user.press(screen.getByRole("button", { name: /^Open this match: .* 1st · Catan$/ }));
@@ -74,7 +74,7 @@ test("a player with no rated match gets an explanation in place of the charts", 
   await renderProfile([{ ...WIN, isRated: false }]);
 
   expect(screen.getByRole("heading", { name: "No rated matches yet" })).toBeVisible();
-  expect(screen.queryByRole("slider")).toBeNull();
+  expect(screen.queryByRole("adjustable")).toBeNull();
 });
 
 test("ratings are labelled provisional while a shared league is offline", async () => {

@@ -2,7 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildLeagueCreate } from "../../dev/demo/changeBuilders";
 import { createFakeServices } from "../fakes/createFakeServices";
-import { advanceTime, renderApp } from "../support/renderApp";
+import { createRouteFetch, respondWithJson } from "../support/createRouteFetch";
+import { advanceTime, renderApp, TEST_SESSION } from "../support/renderApp";
 
 test("the chosen language survives a restart", async () => {
   const { app, services, user } = await renderApp({ account: "local", url: "/settings" });
@@ -61,4 +62,34 @@ test("a package's licence opens in full", async () => {
   await user.press(screen.getByText("zustand"));
 
   expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
+});
+
+test("a name that was changed on another phone is shown", async () => {
+  const fetch = createRouteFetch({
+    "GET /me": () => respondWithJson({ ...TEST_SESSION.user, displayName: "Martita" }),
+  });
+
+  await renderApp({
+    services: createFakeServices({ fetch }),
+    account: "signedIn",
+    url: "/settings",
+  });
+
+  expect(await screen.findByText("Martita")).toBeOnTheScreen();
+});
+
+test("an expired session offers to sign in again", async () => {
+  const fetch = createRouteFetch({
+    "GET /me": () => respondWithJson({ code: "unauthorized", message: "token is revoked" }, 401),
+  });
+  const { user } = await renderApp({
+    services: createFakeServices({ fetch }),
+    account: "signedIn",
+    url: "/settings",
+  });
+
+  await user.press(await screen.findByRole("button", { name: "Back" }));
+
+  expect(screen.getByText("Session ended")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Sign in with email" })).toBeOnTheScreen();
 });

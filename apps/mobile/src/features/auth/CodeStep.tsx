@@ -13,6 +13,7 @@ import { TextField } from "@/ui/TextField";
 import { TopBar } from "@/ui/TopBar";
 
 import { useRequestCode } from "./useRequestCode";
+import { useAndroidBack } from "../navigation/useAndroidBack";
 import { isRetryableError, useErrorMessage } from "../navigation/useErrorMessage";
 
 const CODE_LENGTH = 6;
@@ -36,6 +37,8 @@ export function CodeStep({ email, onVerified, onBack }: CodeStepProps): ReactEle
     },
     onSuccess: onVerified,
   });
+
+  useAndroidBack(onBack);
 
   function changeCode(text: string): void {
     const digits = text.replace(/\D/g, "").slice(0, CODE_LENGTH);

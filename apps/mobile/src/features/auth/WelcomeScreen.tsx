@@ -11,6 +11,8 @@ import { Column } from "@/ui/Layout";
 import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 
+import { SignInButton } from "./SignInButton";
+
 const MAX_EMBLEM_SIZE = 224;
 
 export function WelcomeScreen(): ReactElement {
@@ -30,7 +32,7 @@ export function WelcomeScreen(): ReactElement {
         </Text>
       </Column>
       <Column gap={2.5}>
-        <Button label={t("auth.welcome.signIn")} onPress={() => router.push("/sign-in")} />
+        <SignInButton />
         <Button
           variant="secondary"
           label={t("auth.welcome.continueLocally")}

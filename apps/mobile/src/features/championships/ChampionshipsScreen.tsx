@@ -7,6 +7,7 @@ import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useCanManage } from "@/features/league-home/leagueAccess";
 import { LeagueTabScreen } from "@/features/league-home/LeagueTabScreen";
 import { useCurrentLeague } from "@/features/league-home/useCurrentLeague";
 import { Button } from "@/ui/Button";
@@ -16,7 +17,6 @@ import { MenuRow } from "@/ui/MenuRow";
 
 import { ChampionshipPreview } from "./ChampionshipPreview";
 import { SeasonRow } from "./seasons/SeasonRow";
-import { useCanManage } from "./useChampionship";
 
 /** Active championships, then drafts; each by start date. */
 function getUnfinished(championships: readonly Championship[]): Championship[] {

@@ -9,7 +9,6 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useServices } from "@/services/context";
-import { useAccount, useLeagues } from "@/sync";
 import { EmptyState } from "@/ui/EmptyState";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
@@ -20,6 +19,7 @@ import { ProgressScreen } from "./ProgressScreen";
 import { RestoreForm } from "./RestoreForm";
 import { useBatchedSave } from "./useBatchedSave";
 import { useFilePicker } from "./useFilePicker";
+import { useIsLocalLimitReached } from "../leagues/useIsLocalLimitReached";
 import { useGoBack } from "../navigation/useGoBack";
 
 function PickBackup({
@@ -30,8 +30,7 @@ function PickBackup({
   onCancel(): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const isLocal = useAccount().status === "local";
-  const isLocalLimitReached = useLeagues().length > 0 && isLocal;
+  const isLocalLimitReached = useIsLocalLimitReached();
   const [isOtherFile, setIsOtherFile] = useState(false);
   const picker = useFilePicker((file) => {
     if (file.kind === "backup") onRead(file.backup);

@@ -4,7 +4,7 @@ import Plus from "lucide-react-native/icons/plus";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 
 import { getSpace, GUTTER, MIN_TOUCH_SIZE } from "@/theme";
 import { Button } from "@/ui/Button";
@@ -14,11 +14,16 @@ import { Screen } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
 import { TopBar } from "@/ui/TopBar";
 
+import { useIsShared } from "./leagueAccess";
 import { useCurrentLeague } from "./useCurrentLeague";
 import { SyncNotice } from "../sync/SyncNotice";
 
 /** The bottom padding that lets a list scroll clear of the floating button. */
 export const LOG_BUTTON_CLEARANCE = getSpace(22);
+
+// The header does not scroll, so a long name and large text must not make it tall.
+const MAX_FULL_SIZE_NAME_LENGTH = 20;
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 interface LeagueTabScreenProps {
   children: ReactNode;
@@ -42,15 +47,18 @@ export function LeagueTabScreen({
 }: LeagueTabScreenProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { records, isLocal, readOnlyReason } = useCurrentLeague();
+  const { records, readOnlyReason } = useCurrentLeague();
+  const isShared = useIsShared();
   const { id: leagueId, name } = records.league;
 
+  const isLargeText = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const isLongName = name.length > MAX_FULL_SIZE_NAME_LENGTH;
   const header = (
     <Column gap={2} style={styles.header}>
       <Column>
         <TopBar backLabel={t("leagues.tabs.leagues")} onBack={() => router.dismissTo("/leagues")}>
           {actions}
-          {!isLocal && !readOnlyReason && (
+          {isShared && (
             <IconButton
               icon={UserPlus}
               label={t("leagues.invite.action")}
@@ -63,11 +71,15 @@ export function LeagueTabScreen({
             onPress={() => router.push(`/league/${leagueId}/manage`)}
           />
         </TopBar>
-        <Row gap={2} justify="space-between" style={styles.titleRow}>
-          <Text variant="screenTitle" role="heading" numberOfLines={2}>
+        <Row gap={2} justify="space-between" wrap={isLargeText} style={styles.titleRow}>
+          <Text
+            variant={isLongName ? "itemTitle" : "screenTitle"}
+            role="heading"
+            maxFontSizeMultiplier={MAX_INLINE_FONT_SCALE}
+          >
             {name}
           </Text>
-          {accessory && <Column style={styles.accessory}>{accessory}</Column>}
+          {accessory && <Column style={!isLargeText && styles.accessory}>{accessory}</Column>}
         </Row>
       </Column>
       <SyncNotice leagueId={leagueId} />
@@ -87,7 +99,7 @@ export function LeagueTabScreen({
         <Button
           icon={Plus}
           label={t("common.logMatch")}
-          onPress={() => router.push(`/league/${leagueId}/log`)}
+          onPress={() => router.navigate(`/league/${leagueId}/log`)}
           style={styles.logButton}
         />
       )}

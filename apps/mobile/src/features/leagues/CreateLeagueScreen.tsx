@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { Redirect, useRouter } from "expo-router";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,6 +8,7 @@ import { useAccount, useSaveChanges } from "@/sync";
 import { Button } from "@/ui/Button";
 
 import { LeagueForm, type LeagueFormValues } from "./LeagueForm";
+import { useIsLocalLimitReached } from "./useIsLocalLimitReached";
 import { useReportedWrite } from "../navigation/useReportedWrite";
 
 export function CreateLeagueScreen(): ReactElement {
@@ -18,6 +19,9 @@ export function CreateLeagueScreen(): ReactElement {
   const saveChanges = useSaveChanges();
   const tryWrite = useReportedWrite();
   const [leagueId] = useState(() => services.createId());
+  // Read once, since the league that this form saves reaches the limit too.
+  const [wasLocalLimitReached] = useState(useIsLocalLimitReached());
+  if (wasLocalLimitReached) return <Redirect href="/leagues" />;
 
   function createLeague({ name, description, ownerName }: LeagueFormValues): boolean {
     const createdAt = new Date(services.getTime()).toISOString();

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { LeagueForm, type LeagueFormValues } from "./LeagueForm";
+import { useCanManage } from "../league-home/leagueAccess";
 import { useCurrentLeague } from "../league-home/useCurrentLeague";
 import { useSaveLeagueChanges } from "../league-home/useSaveLeagueChanges";
 import { NotFoundScreen } from "../navigation/NotFoundScreen";
@@ -9,8 +10,8 @@ import { useGoBack } from "../navigation/useGoBack";
 
 export function EditLeagueScreen(): ReactElement {
   const { t } = useTranslation();
-  const { records, isOwner } = useCurrentLeague();
-  const { league } = records;
+  const { league } = useCurrentLeague().records;
+  const canManage = useCanManage();
   const saveChanges = useSaveLeagueChanges();
   const goBack = useGoBack(`/league/${league.id}/manage`);
 
@@ -20,7 +21,7 @@ export function EditLeagueScreen(): ReactElement {
     return saveChanges([{ type: "league.save", record }]);
   }
 
-  if (!isOwner) return <NotFoundScreen />;
+  if (!canManage) return <NotFoundScreen />;
   return (
     <LeagueForm
       title={t("leagues.form.editTitle")}

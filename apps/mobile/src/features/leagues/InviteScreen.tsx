@@ -24,7 +24,9 @@ import { Text } from "@/ui/Text";
 import { useToast } from "@/ui/Toast";
 import { TopBar } from "@/ui/TopBar";
 
+import { useIsShared } from "../league-home/leagueAccess";
 import { RequestDialog } from "../league-home/RequestDialog";
+import { UnsharedLeagueScreen } from "../league-home/UnsharedLeagueScreen";
 import { useCurrentLeague } from "../league-home/useCurrentLeague";
 import { InvitationShareSheet } from "../share-cards/InvitationShareSheet";
 
@@ -34,6 +36,9 @@ export function InviteScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { id, name, joinCode } = useCurrentLeague().records.league;
+  const isShared = useIsShared();
+  if (!isShared) return <UnsharedLeagueScreen />;
+
   const header = (
     <TopBar backLabel={name} onBack={() => router.dismissTo(`/league/${id}/standings`)} />
   );

@@ -21,6 +21,7 @@ import { Screen } from "@/ui/Screen";
 
 import { LeagueCard } from "./LeagueCard";
 import { LocalLeagueOffer } from "./LocalLeagueOffer";
+import { useIsLocalLimitReached } from "./useIsLocalLimitReached";
 import { PlayerDirectoryProvider } from "../members/playerDirectory";
 import { SyncIndicator } from "../sync/SyncIndicator";
 
@@ -35,7 +36,7 @@ export function LeagueListScreen(): ReactElement {
   const leagues = [...useLeagues()].sort((first, second) =>
     compareStrings(getLastActivity(second), getLastActivity(first)),
   );
-  const isLocalLimitReached = isLocal && leagues.length > 0;
+  const isLocalLimitReached = useIsLocalLimitReached();
 
   const footer = !isLocalLimitReached && (
     <ButtonRow>

@@ -13,16 +13,16 @@ import { Screen } from "@/ui/Screen";
 import { Section } from "@/ui/Section";
 
 import { ExitLeagueRow } from "./ExitLeagueRow";
+import { useCanManage, useIsShared } from "../league-home/leagueAccess";
 import { LeagueTopBar } from "../league-home/LeagueTopBar";
 import { useCurrentLeague } from "../league-home/useCurrentLeague";
 
 export function ManageLeagueScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { records, isOwner, isLocal, readOnlyReason } = useCurrentLeague();
-  const { id, description } = records.league;
-  const canEdit = isOwner && !readOnlyReason;
-  const isShared = !isLocal && !readOnlyReason;
+  const { id, description } = useCurrentLeague().records.league;
+  const canManage = useCanManage();
+  const isShared = useIsShared();
 
   return (
     <Screen header={<LeagueTopBar />}>
@@ -36,7 +36,7 @@ export function ManageLeagueScreen(): ReactElement {
             onPress={() => router.push(`/league/${id}/audit`)}
           />
         )}
-        {canEdit && (
+        {canManage && (
           <MenuRow
             icon={Download}
             label={t("leagues.manage.import")}
@@ -52,7 +52,7 @@ export function ManageLeagueScreen(): ReactElement {
         />
       </Section>
       <Section title={t("leagues.manage.leagueSection")}>
-        {canEdit && (
+        {canManage && (
           <MenuRow
             icon={Pencil}
             label={t("leagues.form.editTitle")}

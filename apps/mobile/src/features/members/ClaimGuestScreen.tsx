@@ -19,7 +19,9 @@ import { isGuest } from "./playerKinds";
 import { PlayerRow } from "./PlayerRow";
 import { useSharedMatchMessage } from "./useSharedMatchMessage";
 import { useSortedPlayers } from "./useSortedPlayers";
+import { useIsShared } from "../league-home/leagueAccess";
 import { RequestDialog } from "../league-home/RequestDialog";
+import { UnsharedLeagueScreen } from "../league-home/UnsharedLeagueScreen";
 import { useCurrentLeague } from "../league-home/useCurrentLeague";
 
 export function ClaimGuestScreen(): ReactElement {
@@ -27,9 +29,11 @@ export function ClaimGuestScreen(): ReactElement {
   const router = useRouter();
   const api = useApi();
   const { id: leagueId, name } = useCurrentLeague().records.league;
+  const isShared = useIsShared();
   const describeError = useSharedMatchMessage();
   const guests = useSortedPlayers().filter(isGuest);
   const [selectedGuest, setSelectedGuest] = useState<Player | null>(null);
+  if (!isShared) return <UnsharedLeagueScreen />;
 
   function openLeague(): void {
     router.dismissTo(`/league/${leagueId}/standings`);

@@ -21,6 +21,7 @@ import { PlayerAvatar } from "./PlayerAvatar";
 import { usePlayerDirectory } from "./playerDirectory";
 import { PlayerRow } from "./PlayerRow";
 import { useSortedPlayers } from "./useSortedPlayers";
+import { useCanManage } from "../league-home/leagueAccess";
 import { LeagueTabScreen } from "../league-home/LeagueTabScreen";
 import { useCurrentLeague } from "../league-home/useCurrentLeague";
 
@@ -46,7 +47,8 @@ function buildListItems(players: Player[]): MemberListItem[] {
 export function MembersScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { records, currentPlayer, isOwner, readOnlyReason } = useCurrentLeague();
+  const { records, currentPlayer, readOnlyReason } = useCurrentLeague();
+  const canManage = useCanManage();
   const getPlayer = usePlayerDirectory();
   const items = buildListItems(useSortedPlayers());
   const [isAddingGuest, setIsAddingGuest] = useState(false);
@@ -61,8 +63,7 @@ export function MembersScreen(): ReactElement {
       );
     }
     const { id: resolvedId, name: resolvedName } = getPlayer(item.id);
-    const hasActions =
-      isOwner && !readOnlyReason && item.id !== currentPlayer?.id && !item.isFormerMember;
+    const hasActions = canManage && item.id !== currentPlayer?.id && !item.isFormerMember;
     const trailing = (
       <Icon icon={hasActions ? Ellipsis : ChevronRight} size={18} color="textMuted" />
     );

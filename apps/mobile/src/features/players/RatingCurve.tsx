@@ -1,17 +1,19 @@
-import { INITIAL_RATING, type RatingPoint } from "@palmares/core";
+import { getMatchDay, INITIAL_RATING, type RatingPoint } from "@palmares/core";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Circle, Line } from "react-native-svg";
 
-import { type Formatter, getLocalDay, useFormatter } from "@/i18n/format";
+import { type Formatter, useFormatter } from "@/i18n/format";
+import type { LeagueView } from "@/sync";
 import { GUTTER, useColors } from "@/theme";
 import { Column } from "@/ui/Layout";
 
 import { createCurveGeometry, type CurveGeometry, type PlotArea } from "./curveGeometry";
 import { CurvePlot } from "./CurvePlot";
 import { CurveReadout } from "./CurveReadout";
+import { useCurrentLeague } from "../league-home/useCurrentLeague";
 
 const HEIGHT = 160;
 const CURSOR_RADIUS = 5;
@@ -28,6 +30,7 @@ interface RatingCurveProps {
 export function RatingCurve({ points, peakRating }: RatingCurveProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { matchesById } = useCurrentLeague();
   const width = useWindowDimensions().width - 2 * GUTTER;
   const area = { left: 36, right: width - CURSOR_RADIUS - 1, top: 8, bottom: HEIGHT - 24 };
   const ratings = [INITIAL_RATING, ...points.map((point) => point.rating)];
@@ -40,7 +43,11 @@ export function RatingCurve({ points, peakRating }: RatingCurveProps): ReactElem
   });
   return (
     <CurveScrubber points={points} geometry={geometry} area={area} summary={summary}>
-      <CurvePlot geometry={geometry} area={area} dateLabels={getDateLabels(points, formatter)} />
+      <CurvePlot
+        geometry={geometry}
+        area={area}
+        dateLabels={getDateLabels(points, matchesById, formatter)}
+      />
     </CurveScrubber>
   );
 }
@@ -83,7 +90,8 @@ function CurveScrubber({
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // iOS ignores role="slider", and VoiceOver would then offer no swipe up or down.
+          accessibilityRole="adjustable"
           aria-label={summary}
           aria-valuemin={1}
           aria-valuemax={points.length}
@@ -123,11 +131,13 @@ function CurveScrubber({
 /** Dates under the first, middle and last points, without repeats. */
 function getDateLabels(
   points: readonly RatingPoint[],
+  matchesById: LeagueView["matchesById"],
   { formatDay }: Formatter,
 ): { index: number; text: string }[] {
   const samples = [0, Math.round(points.length / 2), points.length].flatMap((index) => {
     const point = points[Math.max(0, index - 1)];
-    return point ? { index, day: getLocalDay(new Date(point.at)) } : [];
+    const match = point && matchesById.get(point.matchId);
+    return match ? { index, day: getMatchDay(match) } : [];
   });
   const times = samples.map(({ day }) => Date.parse(day));
   const isLongSpan = Math.max(...times) - Math.min(...times) > MONTH_LABEL_MIN_SPAN_MS;

@@ -1,7 +1,7 @@
 import { getDuelCount, type Rivalry } from "@palmares/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { useFormatter } from "@/i18n/format";
 import { getSpace, MIN_TOUCH_SIZE } from "@/theme";
@@ -15,7 +15,8 @@ import { PlayerAvatar } from "../members/PlayerAvatar";
 import { usePlayerDirectory } from "../members/playerDirectory";
 
 const AVATAR_SIZE = 62;
-const MAX_LARGE_SCORE_LENGTH = 5;
+/** The screen width that each character of the score needs at its large size. */
+const LARGE_SCORE_CHARACTER_WIDTH = 72;
 
 interface RivalryScoreboardProps {
   rivalry: Rivalry;
@@ -41,6 +42,8 @@ export function RivalryScoreboard({
   // Rounded once, so that the two percentages add up to 100.
   const playerOdds = Math.round(rivalry.expectedScore * 100) / 100;
   const score = `${ahead}–${behind}`;
+  const hasRoomForLargeScore =
+    useWindowDimensions().width >= score.length * LARGE_SCORE_CHARACTER_WIDTH;
 
   return (
     <Column gap={2}>
@@ -62,7 +65,7 @@ export function RivalryScoreboard({
               variant="largeValue"
               numberOfLines={1}
               adjustsFontSizeToFit
-              style={score.length <= MAX_LARGE_SCORE_LENGTH && styles.largeScore}
+              style={hasRoomForLargeScore && styles.largeScore}
             >
               {score}
             </Text>

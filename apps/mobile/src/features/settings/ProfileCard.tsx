@@ -1,6 +1,7 @@
 import type { User } from "@palmares/api-schema";
+import { useFocusEffect } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { unwrapResponse, useApi } from "@/api";
@@ -26,7 +27,11 @@ export function ProfileCard({ user }: { user: User }): ReactElement {
   const rename = useUserRequest((displayName: string) =>
     unwrapResponse(api.PATCH("/me", { body: { displayName } })),
   );
+  const { mutate: refreshUser } = useUserRequest<void>(() => unwrapResponse(api.GET("/me")));
   const name = user.displayName ?? "";
+
+  // The pull does not carry the user, whose name or photo may have changed on another device.
+  useFocusEffect(useCallback(() => refreshUser(), [refreshUser]));
 
   function closeSheet(): void {
     setIsRenaming(false);

@@ -7,7 +7,6 @@ import { StyleSheet } from "react-native";
 import { useServices } from "@/services/context";
 import { useAccount } from "@/sync";
 import { getSpace } from "@/theme";
-import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { Heading } from "@/ui/Heading";
 import { Column } from "@/ui/Layout";
@@ -20,27 +19,22 @@ import { AccountSection } from "./AccountSection";
 import { LanguageSection } from "./LanguageSection";
 import { NotificationSection } from "./NotificationSection";
 import { ProfileCard } from "./ProfileCard";
+import { SignInButton } from "../auth/SignInButton";
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { version } = useServices().config;
-  const { user } = useAccount();
+  const { status, user } = useAccount();
   return (
     <Screen hasTabBar>
       <Column style={styles.heading}>
         <Heading title={t("leagues.tabs.settings")} />
       </Column>
-      {user ? (
+      {status === "signedIn" ? (
         <ProfileCard user={user} />
       ) : (
-        <Card isFramed>
-          <Text variant="sheetTitle">{t("settings.localTitle")}</Text>
-          <Text variant="caption" color="textMuted">
-            {t("settings.localMessage")}
-          </Text>
-          <Button label={t("auth.welcome.signIn")} onPress={() => router.push("/sign-in")} />
-        </Card>
+        <SignInCard isExpired={status === "expired"} />
       )}
       <LanguageSection />
       {user && <NotificationSection />}
@@ -56,6 +50,21 @@ export function SettingsScreen(): ReactElement {
         {t("common.appName")} · {t("settings.version", { version })}
       </Text>
     </Screen>
+  );
+}
+
+function SignInCard({ isExpired }: { isExpired: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card isFramed>
+      <Text variant="sheetTitle">
+        {t(isExpired ? "settings.expiredTitle" : "settings.localTitle")}
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {t(isExpired ? "auth.email.expired" : "settings.localMessage")}
+      </Text>
+      <SignInButton />
+    </Card>
   );
 }
 

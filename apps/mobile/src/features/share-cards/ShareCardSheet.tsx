@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useServices } from "@/services/context";
 import { getSpace, themeColors, ThemeOverride } from "@/theme";
 import { Button } from "@/ui/Button";
+import { FontScalingContext } from "@/ui/fontScale";
 import { Notice } from "@/ui/Notice";
 import { Sheet } from "@/ui/Sheet";
 
@@ -73,7 +74,9 @@ export function ShareCardSheet({
     >
       {/* Android cannot capture a view that layout flattening has removed. */}
       <View ref={imageRef} collapsable={false} style={[styles.image, imageSize]}>
-        <ThemeOverride value="dark">{children}</ThemeOverride>
+        <ThemeOverride value="dark">
+          <FontScalingContext value={false}>{children}</FontScalingContext>
+        </ThemeOverride>
       </View>
     </Sheet>
   );

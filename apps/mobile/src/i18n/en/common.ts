@@ -14,7 +14,6 @@ export const common = {
   search: "Search",
   share: "Share",
   today: "Today",
-  yesterday: "Yesterday",
   logMatch: "Log match",
   formerMember: "Former member",
   unknownPlayer: "Unknown player",

@@ -85,6 +85,15 @@ export const leagues = {
     signInMessage: "Sign in first, so that the league knows who you are.",
     joined: "You have joined. The league appears once this phone syncs.",
   },
+  missing: {
+    title: "This league is not on this phone",
+    message:
+      "It may have been deleted, or you may no longer be in it. To join, ask a member for its code.",
+  },
+  unshared: {
+    localTitle: "Sharing needs an account",
+    readOnlyTitle: "This league is read-only",
+  },
   manage: {
     title: "League options",
     leagueSection: "League",

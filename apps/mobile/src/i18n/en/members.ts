@@ -50,6 +50,8 @@ export const members = {
     action: "Remove from league",
     title: "Remove {{name}}?",
     message: "They lose access to the league. Their results stay in its history.",
+    codeUnchanged:
+      "{{name}} has been removed, but the old join code still works. Try again to replace it.",
     regenerate: "Get a new join code",
     regenerateDescription: "So that the old one cannot be used to come back",
   },

@@ -1,6 +1,7 @@
 export const settings = {
   localTitle: "No account",
   localMessage: "Your league is only on this phone. Sign in to back it up and share it.",
+  expiredTitle: "Session ended",
   account: "Account",
   displayName: "Change name",
   photo: {

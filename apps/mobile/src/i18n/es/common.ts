@@ -16,7 +16,6 @@ export const common: Translation<"common"> = {
   search: "Buscar",
   share: "Compartir",
   today: "Hoy",
-  yesterday: "Ayer",
   logMatch: "Anotar partida",
   formerMember: "Antiguo miembro",
   unknownPlayer: "Jugador desconocido",

@@ -38,7 +38,7 @@ export const leagues: Translation<"leagues"> = {
     leadsBy: "{{name}} lidera (+{{gap}})",
     level: "Empate en cabeza",
     readOnly: "Solo lectura",
-    yourRank: "Vas {{position}} con {{rating}}",
+    yourRank: "Tu puesto: {{position}}, con {{rating}}",
   },
   move: {
     title: "¿Te traes «{{name}}»?",
@@ -53,7 +53,7 @@ export const leagues: Translation<"leagues"> = {
     namePlaceholder: "Los de los viernes",
     nameLength: "Usa entre {{min}} y {{max}} caracteres.",
     description: "Descripción (opcional)",
-    descriptionPlaceholder: "Dónde y cuándo jugáis, reglas de la casa…",
+    descriptionPlaceholder: "Dónde y cuándo se juega, reglas de la casa…",
     descriptionLength: "Usa como máximo {{max}} caracteres.",
     submit: "Crear liga",
     restore: "Restaurar una copia",
@@ -86,6 +86,15 @@ export const leagues: Translation<"leagues"> = {
     signInTitle: "Te han invitado",
     signInMessage: "Inicia sesión primero para que la liga sepa quién eres.",
     joined: "Ya te has unido. La liga aparecerá cuando el teléfono se sincronice.",
+  },
+  missing: {
+    title: "Esta liga no está en este teléfono",
+    message:
+      "Puede que se haya eliminado o que ya no formes parte de ella. Para unirte, pide el código a alguien de la liga.",
+  },
+  unshared: {
+    localTitle: "Para compartir necesitas una cuenta",
+    readOnlyTitle: "Esta liga es de solo lectura",
   },
   manage: {
     title: "Opciones de la liga",

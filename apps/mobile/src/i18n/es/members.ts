@@ -28,14 +28,15 @@ export const members: Translation<"members"> = {
   archiveDescription: "Conserva sus resultados, pero sale de la clasificación",
   unarchive: "Recuperar",
   merge: {
-    action: "Fusionar con otro jugador",
+    action: "Fusionar con otra persona",
     description: "Para alguien que aparece dos veces",
     pickTitle: "¿Quién es {{name}}?",
     title: "¿Fusionar a {{name}} con {{target}}?",
     message:
-      "Sus partidas contarán como las de un solo jugador y se recalcularán las puntuaciones. Puedes deshacerlo.",
+      "Sus partidas contarán como las de una sola persona y se recalcularán las puntuaciones. Puedes deshacerlo.",
     confirm: "Fusionar",
-    sameMatch: "Ambos jugaron a {{game}} el {{day}}, así que no pueden ser la misma persona.",
+    sameMatch:
+      "Coincidieron en una partida de {{game}} el {{day}}, así que no pueden ser la misma persona.",
   },
   unmerge: {
     action: "Deshacer fusión",
@@ -51,22 +52,24 @@ export const members: Translation<"members"> = {
     action: "Quitar de la liga",
     title: "¿Quitar a {{name}}?",
     message: "Perderá el acceso a la liga. Sus resultados se quedan en el historial.",
+    codeUnchanged:
+      "{{name}} ya no está en la liga, pero el código anterior sigue funcionando. Reinténtalo para cambiarlo.",
     regenerate: "Generar otro código",
     regenerateDescription: "Para que no pueda volver con el anterior",
   },
   claim: {
     action: "Reclamar un invitado",
     description: "¿Jugabas antes de tener cuenta? Quédate con esos resultados.",
-    title: "¿Eres alguno de estos jugadores?",
-    message: "Si alguien anotó tus partidas como invitado, elige tu nombre para que sean tuyas.",
-    skip: "No, ninguno",
+    title: "¿Está tu nombre en esta lista?",
+    message:
+      "Si alguien anotó tus partidas antes de que te unieras, elige tu nombre para que sean tuyas.",
+    skip: "No, no estoy",
     confirmTitle: "¿Eres {{name}}?",
     confirmMessage:
       "Sus partidas contarán como tuyas. Solo quien organiza la liga puede deshacerlo.",
     confirm: "Sí, soy yo",
     emptyTitle: "No hay invitados que reclamar",
-    emptyMessage:
-      "Cuando alguien anote una partida contigo como invitado, ese nombre aparecerá aquí.",
+    emptyMessage: "Cuando alguien añada invitados a la liga, sus nombres aparecerán aquí.",
     pickLeague: "¿En qué liga?",
   },
 };

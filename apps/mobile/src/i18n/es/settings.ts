@@ -4,6 +4,7 @@ export const settings: Translation<"settings"> = {
   localTitle: "Sin cuenta",
   localMessage:
     "Tu liga solo existe en este teléfono. Inicia sesión para tener una copia y compartirla.",
+  expiredTitle: "Sesión caducada",
   account: "Cuenta",
   displayName: "Cambiar nombre",
   photo: {
@@ -39,7 +40,7 @@ export const settings: Translation<"settings"> = {
     action: "Eliminar cuenta",
     title: "¿Eliminar tu cuenta?",
     message:
-      "Se borran tu nombre, tu correo y tu foto, y tus resultados quedan como «Antiguo miembro». Cada liga que organizas pasa a su miembro más veterano, o se elimina si no tiene ninguno. No se puede deshacer.",
+      "Se borran tu nombre, tu correo y tu foto, y tus resultados quedan como «Antiguo miembro». Cada liga que organizas pasa a quien lleve más tiempo en ella, o se elimina si no queda nadie. No se puede deshacer.",
     confirm: "Eliminar mi cuenta",
   },
   about: "Acerca de",

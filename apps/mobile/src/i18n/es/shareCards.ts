@@ -3,8 +3,8 @@ import type { Translation } from "../types";
 export const shareCards: Translation<"shareCards"> = {
   shareImage: "Compartir imagen",
   shareFailed: "No se ha podido compartir la imagen. Inténtalo de nuevo.",
-  morePlayers_one: "y {{count}} jugador más",
-  morePlayers_other: "y {{count}} jugadores más",
+  morePlayers_one: "y {{count}} persona más",
+  morePlayers_other: "y {{count}} personas más",
   podiumStep: "{{position}}: {{name}}, {{value}}",
   match: {
     title: "Compartir partida",
@@ -35,7 +35,7 @@ export const shareCards: Translation<"shareCards"> = {
     matches: "Partidas",
     played: "De juego",
     biggestUpset: "Mayor sorpresa",
-    upsetDetail: "Ganó a {{opponent}}, con {{gap}} más de puntuación",
+    upsetDetail: "Ganó a {{opponent}}, que tenía {{gap}} más de puntuación",
     mostPlayedGame: "Más jugado",
     largestRatingGain: "Mayor subida",
   },

@@ -6,6 +6,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useCanManage } from "@/features/league-home/leagueAccess";
 import { useCurrentLeague } from "@/features/league-home/useCurrentLeague";
 import { useGoBack } from "@/features/navigation/useGoBack";
 import { SeasonShareSheet } from "@/features/share-cards/SeasonShareSheet";
@@ -23,7 +24,6 @@ import { Text } from "@/ui/Text";
 import { useToast } from "@/ui/Toast";
 import { TopBar } from "@/ui/TopBar";
 
-import { useCanManage } from "../useChampionship";
 import { useChampionshipText } from "../useChampionshipText";
 import { FinishDialog } from "./FinishDialog";
 import { MainAction } from "./MainAction";

@@ -3,13 +3,13 @@ import { getOpenRounds } from "@palmares/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useCanManage } from "@/features/league-home/leagueAccess";
 import { useSaveLeagueChanges } from "@/features/league-home/useSaveLeagueChanges";
 import { useSubmitOnce } from "@/features/navigation/useSubmitOnce";
 import { useSyncActions } from "@/sync";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 
-import { useCanManage } from "../useChampionship";
 import { LogMatchButton } from "./LogMatchButton";
 import { useOutdatedFinishId } from "./useOutdatedFinishId";
 

@@ -3,6 +3,7 @@ import type { RoundResult } from "@palmares/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useCanManage } from "@/features/league-home/leagueAccess";
 import { useCurrentLeague } from "@/features/league-home/useCurrentLeague";
 import { useSaveLeagueChanges } from "@/features/league-home/useSaveLeagueChanges";
 import { MatchRow } from "@/features/matches/MatchRow";
@@ -12,7 +13,6 @@ import { ButtonRow } from "@/ui/ButtonRow";
 import { Column } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
 
-import { useCanManage } from "../useChampionship";
 import { LogMatchButton } from "./LogMatchButton";
 
 interface RoundDetailsProps {

@@ -1,3 +1,4 @@
+import type { Championship, ErrorCode } from "@palmares/api-schema";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -5,12 +6,22 @@ import { useTranslation } from "react-i18next";
 import { useCurrentLeague } from "@/features/league-home/useCurrentLeague";
 import { NotFoundScreen } from "@/features/navigation/NotFoundScreen";
 import { useGoBack } from "@/features/navigation/useGoBack";
+import type { LeagueView } from "@/sync";
 import { EmptyState } from "@/ui/EmptyState";
 import { Screen } from "@/ui/Screen";
 import { TopBar } from "@/ui/TopBar";
 
-import { useChampionship, useManageRefusalCode } from "../useChampionship";
+import { useChampionship } from "../useChampionship";
 import { ChampionshipEditor } from "./ChampionshipEditor";
+
+function getRefusalCode(
+  { isOwner, readOnlyReason }: LeagueView,
+  championship?: Championship,
+): ErrorCode | null {
+  if (championship?.status === "finished") return "season_finished";
+  if (readOnlyReason !== null) return "not_member";
+  return isOwner ? null : "not_owner";
+}
 
 /** Edits `championshipId`, or creates a championship without one. */
 export function ChampionshipFormScreen({
@@ -19,9 +30,9 @@ export function ChampionshipFormScreen({
   championshipId?: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const leagueId = useCurrentLeague().records.league.id;
+  const league = useCurrentLeague();
+  const leagueId = league.records.league.id;
   const championship = useChampionship(championshipId);
-  const manageRefusalCode = useManageRefusalCode();
   const goBack = useGoBack(
     championshipId
       ? `/league/${leagueId}/championship/${championshipId}`
@@ -29,7 +40,7 @@ export function ChampionshipFormScreen({
   );
   if (championshipId !== undefined && !championship) return <NotFoundScreen />;
 
-  const refusalCode = championship?.status === "finished" ? "season_finished" : manageRefusalCode;
+  const refusalCode = getRefusalCode(league, championship);
   if (refusalCode === null) {
     return <ChampionshipEditor championship={championship} onClose={goBack} />;
   }
