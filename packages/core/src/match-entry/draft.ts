@@ -89,14 +89,13 @@ export function createRematchDraft(
   };
 }
 
-/** The new participant joins the smaller of the first two teams, unranked. */
+/** The new participant joins the smaller of the first two teams. */
 export function addParticipant(draft: MatchDraft, playerId: string): MatchDraft {
   if (draft.participants.some((participant) => participant.playerId === playerId)) return draft;
   const countMembers = (teamIndex: number): number =>
     draft.participants.filter((participant) => participant.teamIndex === teamIndex).length;
-  const participant = createParticipant(playerId, countMembers(0) <= countMembers(1) ? 0 : 1);
-  const nextDraft = { ...draft, participants: [...draft.participants, participant] };
-  return setTeam(nextDraft, playerId, participant.teamIndex);
+  const participant = createSideMember(draft, playerId, countMembers(0) <= countMembers(1) ? 0 : 1);
+  return { ...draft, participants: [...draft.participants, participant] };
 }
 
 export function removeParticipant(draft: MatchDraft, playerId: string): MatchDraft {
@@ -121,16 +120,9 @@ export function setGame(
     : rankByScores(nextDraft);
 }
 
-/** In a team match the participant takes the rank and score of the new teammates. */
 export function setTeam(draft: MatchDraft, playerId: string, teamIndex: number): MatchDraft {
-  const teammate = draft.participants.find(
-    (other) => other.teamIndex === teamIndex && other.playerId !== playerId,
-  );
-  const source = draft.format === "teams" ? teammate : undefined;
   const participants = draft.participants.map((participant) =>
-    participant.playerId === playerId
-      ? { ...(source ?? createParticipant(playerId, teamIndex)), playerId }
-      : participant,
+    participant.playerId === playerId ? createSideMember(draft, playerId, teamIndex) : participant,
   );
   return { ...draft, participants };
 }
@@ -142,6 +134,19 @@ export function setFormat(draft: MatchDraft, format: MatchDraft["format"]): Matc
     createParticipant(playerId, teamIndex),
   );
   return { ...draft, format, participants, isCooperativeWin: null };
+}
+
+/** A participant with the rank and score of the team, or the cooperative group, that they join. */
+function createSideMember(
+  draft: MatchDraft,
+  playerId: string,
+  teamIndex: number,
+): DraftParticipant {
+  const partner = draft.participants.find(
+    (other) =>
+      draft.format === "cooperative" || (draft.format === "teams" && other.teamIndex === teamIndex),
+  );
+  return partner ? { ...partner, playerId, teamIndex } : createParticipant(playerId, teamIndex);
 }
 
 function createParticipant(playerId: string, teamIndex: number): DraftParticipant {

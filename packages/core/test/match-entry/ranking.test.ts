@@ -150,6 +150,14 @@ describe("teams", () => {
   });
 });
 
+it("gives a player who joins a cooperative match the group's score", () => {
+  const scoredDraft = enterScores(setFormat(buildDraft(THREE), "cooperative"), ["21"]);
+
+  const draft = addParticipant(scoredDraft, "Dev");
+
+  expect(draft.participants.map(({ score }) => score)).toEqual([21, 21, 21, 21]);
+});
+
 it("cannot produce a gap or split a team, whatever is tapped", () => {
   const pickSideId = (draft: MatchDraft, index: number) => {
     const sides = getSides(draft);
