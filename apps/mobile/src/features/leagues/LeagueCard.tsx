@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatRoman, getLocalDay, useFormatter } from "@/i18n/format";
-import { useServices } from "@/services/context";
+import { useStartOfToday } from "@/services/useStartOfToday";
 import type { LeagueView } from "@/sync";
 import { Card } from "@/ui/Card";
 import { Divider } from "@/ui/Divider";
@@ -17,16 +17,15 @@ import { PlayerAvatar } from "../members/PlayerAvatar";
 import { usePlayerDirectory } from "../members/playerDirectory";
 
 const AVATAR_COUNT = 4;
-const DAY_MS = 86_400_000;
 
 function useLastPlayedText(lastMatch: Match | undefined): string {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
-  const nowMs = useServices().getTime();
+  const todayMs = useStartOfToday();
   if (!lastMatch) return t("leagues.card.neverPlayed");
   const day = getMatchDay(lastMatch);
-  if (day === getLocalDay(new Date(nowMs))) return t("leagues.card.playedToday");
-  if (day === getLocalDay(new Date(nowMs - DAY_MS))) return t("leagues.card.playedYesterday");
+  if (day === getLocalDay(new Date(todayMs))) return t("leagues.card.playedToday");
+  if (day === getLocalDay(new Date(todayMs - 1))) return t("leagues.card.playedYesterday");
   return t("leagues.card.playedOn", { day: formatDay(day, "short") });
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useFormatter } from "@/i18n/format";
-import { useServices } from "@/services/context";
+import { useStartOfToday } from "@/services/useStartOfToday";
 import { getSpace } from "@/theme";
 import { Column, Row } from "@/ui/Layout";
 import { SignedNumber } from "@/ui/SignedNumber";
@@ -19,11 +19,11 @@ export function ProfileHeader({ profile }: { profile: PlayerProfile }): ReactEle
   const { playerId, rating, matchesPlayed } = profile;
   const { t } = useTranslation();
   const { formatOrdinal } = useFormatter();
-  const { getTime } = useServices();
+  const todayMs = useStartOfToday();
   const { replay } = useCurrentLeague();
   const { name } = usePlayerDirectory()(playerId);
 
-  const standings = getStandings(replay, { since: getPeriodStart("last30Days", getTime()) });
+  const standings = getStandings(replay, { since: getPeriodStart("last30Days", todayMs) });
   const standing = standings.find(({ player }) => player.id === playerId);
   const ratingChange = standing?.ratingChange ?? null;
   const total = standings.filter(({ rank }) => rank !== null).length;

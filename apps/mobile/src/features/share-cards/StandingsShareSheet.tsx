@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useCurrentLeague } from "@/features/league-home/useCurrentLeague";
 import { getLocalDay, useFormatter } from "@/i18n/format";
-import { useServices } from "@/services/context";
+import { useStartOfToday } from "@/services/useStartOfToday";
 import { Text } from "@/ui/Text";
 
 import { CardFrame } from "./CardFrame";
@@ -32,14 +32,14 @@ export function StandingsShareSheet({
 function StandingsCard({ gameId }: StandingsCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatPercent } = useFormatter();
-  const { getTime } = useServices();
+  const todayMs = useStartOfToday();
   const { replay, records, gamesById } = useCurrentLeague();
   const rows = getStandings(replay, { gameId }).flatMap(({ player, rank, rating, winRate }) => {
     if (rank === null) return [];
     const detail = t("shareCards.standings.winRate", { percent: formatPercent(winRate) });
     return { playerId: player.id, rank, value: String(rating), detail };
   });
-  const day = formatDay(getLocalDay(new Date(getTime())), "long", true);
+  const day = formatDay(getLocalDay(new Date(todayMs)), "long", true);
   const game = gameId ? gamesById.get(gameId) : undefined;
   return (
     <CardFrame

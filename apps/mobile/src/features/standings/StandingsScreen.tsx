@@ -8,7 +8,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useServices } from "@/services/context";
+import { useStartOfToday } from "@/services/useStartOfToday";
 import { GUTTER } from "@/theme";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
@@ -29,7 +29,7 @@ const ALL_GAMES = "all";
 export function StandingsScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { getTime } = useServices();
+  const todayMs = useStartOfToday();
   const { replay, records } = useCurrentLeague();
   const [selectedGameId, setSelectedGameId] = useState(ALL_GAMES);
   const [period, setPeriod] = useState<Period>("allTime");
@@ -38,7 +38,7 @@ export function StandingsScreen(): ReactElement {
   const games = getPlayedGameIds(replay).flatMap((id) => replay.gamesById.get(id) ?? []);
   // The selected game's last match can be deleted while the filter is on.
   const gameId = games.find((game) => game.id === selectedGameId)?.id;
-  const standings = getStandings(replay, { gameId, since: getPeriodStart(period, getTime()) });
+  const standings = getStandings(replay, { gameId, since: getPeriodStart(period, todayMs) });
   const hasRanks = standings.some((standing) => standing.rank !== null);
   const emptyKey = gameId ? "emptyGame" : "empty";
 

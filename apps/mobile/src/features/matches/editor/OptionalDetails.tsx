@@ -11,7 +11,7 @@ import { useCurrentLeague } from "@/features/league-home/useCurrentLeague";
 import { PhotoGrid } from "@/features/photos/PhotoGrid";
 import type { PhotoPicker } from "@/features/photos/usePhotoPicker";
 import { getLocalDay, useFormatter } from "@/i18n/format";
-import { useServices } from "@/services/context";
+import { useStartOfToday } from "@/services/useStartOfToday";
 import { usePhotoActions } from "@/sync";
 import { Chip } from "@/ui/Chip";
 import { Row } from "@/ui/Layout";
@@ -38,7 +38,7 @@ export function OptionalDetails({
 }: OptionalDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatTime, formatDuration } = useFormatter();
-  const { getTime } = useServices();
+  const todayMs = useStartOfToday();
   const { getPhotoUri } = usePhotoActions();
   const { championships } = useCurrentLeague().records;
   const [sheetName, setSheetName] = useState<keyof typeof SHEETS | null>(null);
@@ -63,7 +63,7 @@ export function OptionalDetails({
 
   function describeTime(playedTime: NonNullable<MatchDraft["time"]>): string {
     const day = getMatchDay(playedTime);
-    const isToday = day === getLocalDay(new Date(getTime()));
+    const isToday = day === getLocalDay(new Date(todayMs));
     const dayText = isToday ? t("common.today") : formatDay(day, "short");
     return `${dayText}, ${formatTime(playedTime.playedAt, playedTime.utcOffsetMin)}`;
   }
