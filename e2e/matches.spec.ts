@@ -221,3 +221,16 @@ test("four regulars take at most 7 taps, and their rematch at most 5", async ({ 
   expect(matchTapCount).toBeLessThanOrEqual(7);
   expect(tapCount - matchTapCount).toBeLessThanOrEqual(5);
 });
+
+test("the focused score stays in view when the keyboard takes its space", async ({ page }) => {
+  const { marta, leagueId } = await seedLeague([["Marta", "Diego", "Priya", "Tom"]]);
+  await restoreSession(page, marta);
+  await page.goto(`/league/${leagueId}/log`);
+  await page.getByRole("button", { name: /^Azul/ }).click();
+  await page.getByRole("button", { name: "Continue" }).click();
+  await page.getByLabel("Score: Tom").focus();
+
+  await page.setViewportSize({ width: 390, height: 500 });
+
+  await expect(page.getByLabel("Score: Tom")).toBeInViewport({ ratio: 1 });
+});

@@ -8,6 +8,7 @@ import { Button } from "./Button";
 import { Icon, type LucideIcon } from "./Icon";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
+import { useVoiceOverAnnouncement } from "./voiceOver";
 
 interface NoticeProps {
   message: string;
@@ -19,6 +20,7 @@ interface NoticeProps {
 export function Notice({ message, tone = "info", icon, action }: NoticeProps): ReactElement {
   const styles = useStyles();
   const isError = tone === "error";
+  useVoiceOverAnnouncement(isError ? message : undefined);
   return (
     <Row gap={3} style={[styles.notice, styles[tone]]}>
       <Icon

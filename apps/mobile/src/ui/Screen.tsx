@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles, getSpace, GUTTER } from "@/theme";
+
+import { FormScrollView } from "./FormScrollView";
 
 interface ScreenProps {
   children: ReactNode;
@@ -37,9 +39,7 @@ export function Screen({
       <View style={[styles.fill, safeArea]}>
         {header && <View style={styles.header}>{header}</View>}
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

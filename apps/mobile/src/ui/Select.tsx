@@ -1,5 +1,5 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
 
@@ -15,7 +15,12 @@ import {
 
 import { Icon } from "./Icon";
 import { useUiLabels } from "./labels";
+import { Column } from "./Layout";
+import { ListRow } from "./ListRow";
+import { Sheet } from "./Sheet";
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+import { useIsVoiceOverOn } from "./voiceOver";
 
 interface SelectProps<Value> {
   label: string;
@@ -31,53 +36,97 @@ interface SelectProps<Value> {
 const SEARCH_THRESHOLD = 10;
 
 export function Select<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
   variant = "field",
   style,
+  ...props
 }: SelectProps<Value>): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
-  const labels = useUiLabels();
-  const selectedLabel = options.find((option) => option.value === value)?.label ?? "";
-  // Dropdown has no intrinsic width, so it is an invisible layer over this face.
+  // Dropdown wraps its list in one accessibility element, which hides the options from VoiceOver.
+  const Picker = useIsVoiceOverOn() ? SheetPicker : DropdownPicker;
+  const selectedLabel = props.options.find(({ value }) => value === props.value)?.label ?? "";
+  // Dropdown has no intrinsic width, so the picker is an invisible layer over this face.
   return (
     <View style={[styles.face, styles[variant], style]}>
       <Text aria-hidden variant={variant === "pill" ? "caption" : "itemTitle"} numberOfLines={1}>
         {selectedLabel}
       </Text>
       <Icon icon={ChevronDown} size={16} color="text" />
-      <Dropdown
-        accessibilityLabel={`${label}: ${selectedLabel}`}
-        // Dropdown writes an index into each item, so it gets copies.
-        data={options.map((option) => ({ ...option }))}
-        value={value}
-        labelField="label"
-        valueField="value"
-        onChange={(option: { value: Value }) => onChange(option.value)}
-        mode="modal"
-        autoScroll={false}
-        search={options.length > SEARCH_THRESHOLD}
-        searchPlaceholder={labels.search}
-        searchPlaceholderTextColor={colors.textMuted}
-        iconColor={colors.textMuted}
-        activeColor={colors.accentBackground}
-        backgroundColor={colors.backdrop}
-        style={styles.trigger}
-        selectedTextStyle={styles.triggerText}
-        selectedTextProps={{ "aria-hidden": true, numberOfLines: 1 }}
-        renderRightIcon={() => null}
-        containerStyle={styles.list}
-        inputSearchStyle={styles.search}
-        renderItem={(option: { label: string }) => (
-          <Text variant="itemTitle" style={styles.option}>
-            {option.label}
-          </Text>
-        )}
-      />
+      <Picker {...props} accessibilityLabel={`${props.label}: ${selectedLabel}`} />
     </View>
+  );
+}
+
+type PickerProps<Value> = Omit<SelectProps<Value>, "variant" | "style"> & {
+  accessibilityLabel: string;
+};
+
+function SheetPicker<Value extends string>(props: PickerProps<Value>): ReactElement {
+  const { label, accessibilityLabel, options, value, onChange } = props;
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectOption(selectedValue: Value): void {
+    setIsOpen(false);
+    onChange(selectedValue);
+  }
+
+  return (
+    <View style={styles.trigger}>
+      <Touchable
+        aria-label={accessibilityLabel}
+        onPress={() => setIsOpen(true)}
+        style={styles.trigger}
+      />
+      <Sheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <Column>
+          {options.map((option) => (
+            <ListRow
+              key={option.value}
+              title={option.label}
+              isChecked={option.value === value}
+              onPress={() => selectOption(option.value)}
+            />
+          ))}
+        </Column>
+      </Sheet>
+    </View>
+  );
+}
+
+function DropdownPicker<Value extends string>(props: PickerProps<Value>): ReactElement {
+  const { accessibilityLabel, options, value, onChange } = props;
+  const styles = useStyles();
+  const colors = useColors();
+  const labels = useUiLabels();
+  return (
+    <Dropdown
+      accessibilityLabel={accessibilityLabel}
+      // Dropdown writes an index into each item, so it gets copies.
+      data={options.map((option) => ({ ...option }))}
+      value={value}
+      labelField="label"
+      valueField="value"
+      onChange={(option: { value: Value }) => onChange(option.value)}
+      mode="modal"
+      autoScroll={false}
+      search={options.length > SEARCH_THRESHOLD}
+      searchPlaceholder={labels.search}
+      searchPlaceholderTextColor={colors.textMuted}
+      iconColor={colors.textMuted}
+      activeColor={colors.accentBackground}
+      backgroundColor={colors.backdrop}
+      style={styles.trigger}
+      selectedTextStyle={styles.triggerText}
+      selectedTextProps={{ "aria-hidden": true, numberOfLines: 1 }}
+      renderRightIcon={() => null}
+      containerStyle={styles.list}
+      inputSearchStyle={styles.search}
+      renderItem={(option: { label: string }) => (
+        <Text variant="itemTitle" style={styles.option}>
+          {option.label}
+        </Text>
+      )}
+    />
   );
 }
 

@@ -1,14 +1,16 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import Animated, { FadeIn, FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles, getSpace, GUTTER } from "@/theme";
 
+import { FormScrollView } from "./FormScrollView";
 import { IconButton } from "./IconButton";
 import { useUiLabels } from "./labels";
 import { Text } from "./Text";
+import { Toast } from "./Toast";
 
 interface SheetProps {
   title: string;
@@ -65,15 +67,15 @@ export function Sheet({
             <IconButton icon={X} label={labels.close} color="textMuted" onPress={onClose} />
           </View>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>
           ) : (
             <View style={[styles.fill, styles.content]}>{children}</View>
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
+      {/* A modal covers the app's own toast. */}
+      <Toast isDuplicate />
     </Modal>
   );
 }

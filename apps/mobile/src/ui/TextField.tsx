@@ -5,6 +5,7 @@ import { createThemedStyles, fonts, getSpace, RADIUS, useColors, useThemeName } 
 
 import { Column } from "./Layout";
 import { Text } from "./Text";
+import { useVoiceOverAnnouncement } from "./voiceOver";
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -35,6 +36,7 @@ export function TextField({
   const colors = useColors();
   const themeName = useThemeName();
   const [isFocused, setIsFocused] = useState(false);
+  useVoiceOverAnnouncement(error);
   return (
     <Column gap={2}>
       {!isLabelHidden && (

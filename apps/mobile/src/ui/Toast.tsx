@@ -12,6 +12,7 @@ type ShowToast = (message: string) => void;
 const VISIBLE_DURATION_MS = 4000;
 
 const ToastContext = createContext<ShowToast | null>(null);
+const MessageContext = createContext<string | null>(null);
 
 /** Returns the function that shows a short message over the current screen. */
 export function useToast(): ShowToast {
@@ -21,8 +22,6 @@ export function useToast(): ShowToast {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const [message, setMessage] = useState<string | null>(null);
 
   useEffect(() => {
@@ -32,18 +31,28 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     return () => clearTimeout(timer);
   }, [message]);
 
-  const position = { top: insets.top + getSpace(2) };
   return (
     <ToastContext value={setMessage}>
-      {children}
-      {message !== null && (
-        <Animated.View entering={FadeInUp} style={[styles.toast, position]}>
-          <Text variant="caption" color="primaryText" align="center">
-            {message}
-          </Text>
-        </Animated.View>
-      )}
+      <MessageContext value={message}>
+        {children}
+        <Toast />
+      </MessageContext>
     </ToastContext>
+  );
+}
+
+/** The current message, if any. Screen readers skip a copy that `isDuplicate`. */
+export function Toast({ isDuplicate = false }: { isDuplicate?: boolean }): ReactElement | null {
+  const styles = useStyles();
+  const position = { top: useSafeAreaInsets().top + getSpace(2) };
+  const message = use(MessageContext);
+  if (message === null) return null;
+  return (
+    <Animated.View aria-hidden={isDuplicate} entering={FadeInUp} style={[styles.toast, position]}>
+      <Text variant="caption" color="primaryText" align="center">
+        {message}
+      </Text>
+    </Animated.View>
   );
 }
 
