@@ -97,14 +97,14 @@ function MatchDetail({ match }: { match: DeviceMatch }): ReactElement {
           variant="secondary"
           icon={RotateCcw}
           label={t("matches.saved.rematch")}
-          onPress={() => router.push(`/league/${match.leagueId}/log?rematchOf=${match.id}`)}
+          onPress={() => router.navigate(`/league/${match.leagueId}/log?rematchOf=${match.id}`)}
         />
       )}
       {isEditable && (
         <Button
           icon={Pencil}
           label={isRejected ? t("matches.detail.fix") : t("common.edit")}
-          onPress={() => router.push(`/league/${match.leagueId}/log?matchId=${match.id}`)}
+          onPress={() => router.navigate(`/league/${match.leagueId}/log?matchId=${match.id}`)}
         />
       )}
     </ButtonRow>

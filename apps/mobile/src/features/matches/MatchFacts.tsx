@@ -36,7 +36,7 @@ export function MatchHeading({ match }: { match: DeviceMatch }): ReactElement {
   ];
   return (
     <Column gap={3}>
-      <Touchable onPress={() => router.push(`/league/${match.leagueId}/game/${match.gameId}`)}>
+      <Touchable onPress={() => router.navigate(`/league/${match.leagueId}/game/${match.gameId}`)}>
         <Row gap={3}>
           <GameTile game={game} size={64} />
           <Column gap={0.5} fill>
@@ -60,7 +60,7 @@ export function MatchHeading({ match }: { match: DeviceMatch }): ReactElement {
             label={formatRound(round)}
             isSelected
             onPress={() =>
-              router.push(`/league/${match.leagueId}/championship/${round.championship.id}`)
+              router.navigate(`/league/${match.leagueId}/championship/${round.championship.id}`)
             }
           />
         </Row>

@@ -73,7 +73,7 @@ export function MatchResults({ match, isAnimated = false }: MatchResultsProps): 
           </Row>
         }
         trailing={rating && <SignedNumber variant="statValue" value={shownDelta} />}
-        onPress={() => router.push(`/league/${match.leagueId}/player/${player.id}`)}
+        onPress={() => router.navigate(`/league/${match.leagueId}/player/${player.id}`)}
       />
     );
   }

@@ -46,7 +46,7 @@ export const MatchRow = memo(function MatchRow({
       subtitle={subtitle ?? summary.filter(Boolean).join(" · ")}
       leading={<GameTile game={gameLabel} />}
       trailing={!isCompact && <PlayerAvatarStack playerIds={playerIds} />}
-      onPress={() => router.push(`/league/${match.leagueId}/match/${match.id}`)}
+      onPress={() => router.navigate(`/league/${match.leagueId}/match/${match.id}`)}
     >
       <SyncMarker syncState={syncState} />
     </ListRow>

@@ -141,7 +141,7 @@ function NoMatchesScreen(): ReactElement {
           <Button
             variant="secondary"
             label={t("matches.list.import")}
-            onPress={() => router.push(`/league/${records.league.id}/import`)}
+            onPress={() => router.navigate(`/league/${records.league.id}/import`)}
           />
         )}
       </EmptyState>

@@ -24,7 +24,7 @@ export function LogMatchButton({ round, isPrimary = false }: LogMatchButtonProps
           ? t("championships.round.logMatch", { number: round.index + 1 })
           : t("common.logMatch")
       }
-      onPress={() => router.push(`/league/${league.id}/log?roundId=${round.id}`)}
+      onPress={() => router.navigate(`/league/${league.id}/log?roundId=${round.id}`)}
     />
   );
 }
