@@ -125,6 +125,18 @@ test("teams, cooperative play and a restored draft", async ({ page, t, capture }
   await capture("match-saved-cooperative");
 });
 
+test("a match that earns a badge", async ({ page, t, capture }) => {
+  const { leagueId, marta } = await seedSmallLeague();
+  await restoreSession(page, marta);
+  await page.goto(`/league/${leagueId}/log`);
+  await page.getByRole("button", { name: /^Azul/ }).click();
+  await pressButton(page, t("common.continue"));
+  await pressButton(page, "Tom");
+  await pressButton(page, t("matches.editor.save"));
+  await page.getByText(t("players.badges.newBadge")).scrollIntoViewIfNeeded();
+  await capture("match-saved-badge");
+});
+
 test("offline", async ({ page, t, capture }) => {
   const { leagueId, marta } = await seedSmallLeague();
   await restoreSession(page, marta);

@@ -4,7 +4,7 @@ import { pushChanges } from "../../apps/mobile/dev/demo/apiClient";
 import { buildGuestSave, buildLeagueCreate } from "../../apps/mobile/dev/demo/changeBuilders";
 import { createAccount } from "../support/accounts";
 import { configureDevice, restoreSession } from "../support/fixtures";
-import { test } from "../support/screenshots";
+import { expect, test } from "../support/screenshots";
 
 const GUEST_NAMES = ["Diego", "Priya", "Tom", "Lucía", "Sam"];
 const FULL_TABLE_NAMES = [
@@ -85,6 +85,7 @@ test("countdown and stopwatch, signed out", async ({ page, t, capture }) => {
   await selectChip(page, t("tools.timer.modes.stopwatch"));
   await pressButton(page, t("tools.timer.start"));
   await advanceClock(page, 4365);
+  await expect(page.getByRole("timer")).toHaveText(/^1:12:/);
   await capture("tools-stopwatch");
 });
 

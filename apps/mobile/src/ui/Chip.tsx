@@ -47,6 +47,7 @@ interface ChipGroupProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
+  /** Not called for a press on the selected option. */
   onChange(value: Value): void;
   isCentered?: boolean;
 }
@@ -66,6 +67,7 @@ export function ChipGroup<Value extends string | number>({
       gap={2}
       justify={isCentered ? "center" : undefined}
       wrap
+      style={useStyles().group}
     >
       {options.map((option) => (
         <Chip
@@ -73,7 +75,7 @@ export function ChipGroup<Value extends string | number>({
           role="radio"
           label={option.label}
           isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
+          onPress={() => option.value !== value && onChange(option.value)}
         />
       ))}
     </Row>
@@ -81,6 +83,7 @@ export function ChipGroup<Value extends string | number>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  group: { maxWidth: "100%" },
   chip: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

@@ -1,13 +1,14 @@
-import { type ReactElement, type ReactNode, useId } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactElement, type ReactNode, useId, useState } from "react";
+import { StyleSheet, type TextStyle, useWindowDimensions, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 
-import { getSpace, medalColors } from "@/theme";
+import { getSpace, medalColors, textStyles } from "@/theme";
 
 import { Laurel } from "./Laurel";
 import { Row } from "./Layout";
 import { Text } from "./Text";
+import { estimateLongestWordWidth } from "./textWidth";
 import { Touchable } from "./Touchable";
 
 export interface PodiumEntry {
@@ -26,6 +27,19 @@ export interface PodiumEntry {
 const STEP_HEIGHTS = [92, 76, 66];
 const RISE_DELAY_MS = 90;
 const MAX_FULL_SIZE_NAME_LENGTH = 8;
+const LONG_NAME_FONT_SIZE = 13;
+const MIN_FONT_SIZE = 9;
+const MAX_FONT_SCALE = 1.3;
+const LINE_HEIGHT_RATIO = textStyles.itemTitle.lineHeight / textStyles.itemTitle.fontSize;
+
+/** Shrinks `name` until its longest word fits `width`, so that no word breaks across lines. */
+function getNameStyle(name: string, width: number): TextStyle {
+  const maxFontSize =
+    name.length > MAX_FULL_SIZE_NAME_LENGTH ? LONG_NAME_FONT_SIZE : textStyles.itemTitle.fontSize;
+  const fitRatio = Math.min(1, width / estimateLongestWordWidth(name, maxFontSize));
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.floor(maxFontSize * fitRatio));
+  return { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO };
+}
 
 /** The first three of `entries`, which are in finishing order. The first stands in the middle. */
 export function Podium({ entries }: { entries: readonly PodiumEntry[] }): ReactElement {
@@ -39,12 +53,15 @@ export function Podium({ entries }: { entries: readonly PodiumEntry[] }): ReactE
 
 function PodiumStep({ entry }: { entry: PodiumEntry }): ReactElement {
   const gradientId = useId();
+  const [width, setWidth] = useState(Infinity);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const medalColor = medalColors[entry.rank - 1] ?? medalColors[2];
   const step = { minHeight: STEP_HEIGHTS[entry.rank - 1], borderTopColor: medalColor };
   const Container = entry.onPress ? Touchable : View;
   return (
     <Animated.View
       entering={FadeInDown.delay((3 - entry.rank) * RISE_DELAY_MS)}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       style={styles.column}
     >
       <Container
@@ -62,8 +79,8 @@ function PodiumStep({ entry }: { entry: PodiumEntry }): ReactElement {
           variant="itemTitle"
           align="center"
           numberOfLines={5}
-          maxFontSizeMultiplier={1.3}
-          style={entry.name.length > MAX_FULL_SIZE_NAME_LENGTH && styles.longName}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={getNameStyle(entry.name, width / fontScale)}
         >
           {entry.name}
         </Text>
@@ -79,7 +96,7 @@ function PodiumStep({ entry }: { entry: PodiumEntry }): ReactElement {
               <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
             </Svg>
           </View>
-          <Text variant="statValue" maxFontSizeMultiplier={1.3}>
+          <Text variant="statValue" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {entry.value}
           </Text>
           {entry.detail}
@@ -92,7 +109,6 @@ function PodiumStep({ entry }: { entry: PodiumEntry }): ReactElement {
 const styles = StyleSheet.create({
   column: { flex: 1, maxWidth: "34%" },
   content: { alignItems: "center" },
-  longName: { fontSize: 13, lineHeight: 17 },
   avatar: { marginBottom: getSpace(1.5) },
   step: {
     alignSelf: "stretch",

@@ -81,6 +81,29 @@ describe("the result", () => {
     expect(readPositions(services)).toEqual([2, 2, 2, 1]);
   });
 
+  test("keeps a one-player team's score when its team is pressed again", async () => {
+    const { user } = await renderResultStep(PAIR);
+    await user.press(screen.getByRole("checkbox", { name: "Teams" }));
+    await pressButtons(user, ["Done"]);
+    enterScores({ "Team A": "31" });
+    await pressButtons(user, ["Choose teams"]);
+
+    await user.press(
+      within(screen.getByLabelText("Team of Marta")).getByRole("radio", { name: "A" }),
+    );
+    await pressButtons(user, ["Done"]);
+
+    expect(screen.getByLabelText("Score: Team A")).toHaveDisplayValue("31");
+  });
+
+  test("offers no scoring direction or unrated mark in a cooperative match", async () => {
+    const { user } = await renderResultStep();
+
+    await user.press(screen.getByRole("checkbox", { name: "Co-op" }));
+
+    expect(screen.queryByText(/Highest wins|Lowest wins|Unrated/)).toBeNull();
+  });
+
   test("asks before another format clears typed scores", async () => {
     const { user } = await renderResultStep(PAIR);
     enterScores({ Marta: "31" });
@@ -246,6 +269,20 @@ describe("the draft", () => {
     expect(screen.getByText("This is where you left off.")).toBeOnTheScreen();
     expect(getButton("Priya, 1st")).toBeOnTheScreen();
     expect(screen.getByLabelText("Score: Tom")).toHaveDisplayValue("12");
+  });
+
+  test("gives way to a link's round on Start again", async () => {
+    const scenario = buildLeagueScenario([{ order: PAIR }]);
+    const [roundId] = addChampionship(scenario).roundIds;
+    const first = await renderScenario(scenario, `log?rematchOf=${scenario.matchIds[0]}`);
+    await pressButtons(first.user, ["Diego"]);
+    first.app.unmount();
+    const url = `${scenario.leagueUrl}/log?roundId=${roundId}`;
+    const { user, services } = await renderApp({ services: first.services, url });
+
+    await pressButtons(user, ["Start again", "Continue", "Marta", "Save match"]);
+
+    expect(readLatestMatch(services).roundId).toBe(roundId);
   });
 
   test("is gone once the match is saved", async () => {

@@ -7,12 +7,12 @@ import Table from "lucide-react-native/icons/table";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CheckMark } from "@/features/matches/editor/CheckMark";
 import { getLanguage } from "@/i18n/createI18n";
 import { getLocalDay } from "@/i18n/format";
 import { useServices } from "@/services/context";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
+import { CheckMark } from "@/ui/CheckMark";
 import { Heading } from "@/ui/Heading";
 import { Icon } from "@/ui/Icon";
 import { Column, Row } from "@/ui/Layout";

@@ -4,9 +4,9 @@ import ArrowDown01 from "lucide-react-native/icons/arrow-down-0-1";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CheckMark } from "@/features/matches/editor/CheckMark";
 import { useFormatter } from "@/i18n/format";
 import { Button } from "@/ui/Button";
+import { CheckMark } from "@/ui/CheckMark";
 import { ListRow } from "@/ui/ListRow";
 import { MenuRow } from "@/ui/MenuRow";
 import { Sheet } from "@/ui/Sheet";

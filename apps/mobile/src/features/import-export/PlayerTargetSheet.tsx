@@ -8,7 +8,7 @@ import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CheckMark } from "@/features/matches/editor/CheckMark";
+import { CheckMark } from "@/ui/CheckMark";
 import { Column } from "@/ui/Layout";
 import { ListRow } from "@/ui/ListRow";
 import { Sheet } from "@/ui/Sheet";

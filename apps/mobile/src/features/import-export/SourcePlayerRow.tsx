@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { CheckMark } from "@/features/matches/editor/CheckMark";
 import { MIN_TOUCH_SIZE } from "@/theme";
+import { CheckMark } from "@/ui/CheckMark";
 import { Icon } from "@/ui/Icon";
 import { Column, Row } from "@/ui/Layout";
 import { ListRow } from "@/ui/ListRow";

@@ -6,12 +6,12 @@ import { Icon, type LucideIcon } from "@/ui/Icon";
 import { Row } from "@/ui/Layout";
 import { Touchable } from "@/ui/Touchable";
 
-export interface Action {
+interface Action {
   label: string;
   onPress(): void;
 }
 
-export interface IconAction extends Action {
+interface IconAction extends Action {
   icon: LucideIcon;
 }
 

@@ -16,6 +16,7 @@ import { useCurrentLeague } from "@/features/league-home/useCurrentLeague";
 import { useFormatter } from "@/i18n/format";
 import { useServices } from "@/services/context";
 import { Button } from "@/ui/Button";
+import { CheckMark } from "@/ui/CheckMark";
 import { Chip } from "@/ui/Chip";
 import { FormTextField } from "@/ui/FormTextField";
 import { Column, Row } from "@/ui/Layout";
@@ -24,7 +25,6 @@ import { Sheet } from "@/ui/Sheet";
 import { TextField } from "@/ui/TextField";
 
 import { formatRound } from "../useMatchText";
-import { CheckMark } from "./CheckMark";
 import { durationSchema, getUtcOffsetMin } from "./editorState";
 import type { MatchEditor } from "./useMatchEditor";
 

@@ -38,17 +38,18 @@ export function FormatChips({ editor, onSelectTeams }: FormatChipsProps): ReactE
 
   return (
     <Row gap={2} wrap>
-      {[false, true].map((isLowestScoreBest) => (
-        <Chip
-          key={String(isLowestScoreBest)}
-          role="radio"
-          label={t(`matches.editor.${isLowestScoreBest ? "lowestWins" : "highestWins"}`)}
-          isSelected={game?.isLowestScoreBest === isLowestScoreBest}
-          onPress={() =>
-            editor.updateDraft((draft) => setLowestScoreBest(draft, isLowestScoreBest))
-          }
-        />
-      ))}
+      {!isCooperative &&
+        [false, true].map((isLowestScoreBest) => (
+          <Chip
+            key={String(isLowestScoreBest)}
+            role="radio"
+            label={t(`matches.editor.${isLowestScoreBest ? "lowestWins" : "highestWins"}`)}
+            isSelected={game?.isLowestScoreBest === isLowestScoreBest}
+            onPress={() =>
+              editor.updateDraft((draft) => setLowestScoreBest(draft, isLowestScoreBest))
+            }
+          />
+        ))}
       {(["teams", "cooperative"] as const).map((option) => (
         <Chip
           key={option}
@@ -58,13 +59,14 @@ export function FormatChips({ editor, onSelectTeams }: FormatChipsProps): ReactE
           onPress={() => toggleFormat(option)}
         />
       ))}
-      <Chip
-        role="checkbox"
-        label={t("matches.unrated")}
-        isSelected={!isRated || isCooperative}
-        isDisabled={isCooperative}
-        onPress={() => editor.updateDraft((draft) => ({ ...draft, isRated: !draft.isRated }))}
-      />
+      {!isCooperative && (
+        <Chip
+          role="checkbox"
+          label={t("matches.unrated")}
+          isSelected={!isRated}
+          onPress={() => editor.updateDraft((draft) => ({ ...draft, isRated: !draft.isRated }))}
+        />
+      )}
       <ConfirmDialog
         isOpen={pendingFormat !== null}
         title={t("matches.editor.clearScoresTitle")}

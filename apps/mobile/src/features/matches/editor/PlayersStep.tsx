@@ -18,13 +18,13 @@ import { usePlayerDirectory } from "@/features/members/playerDirectory";
 import { useServices } from "@/services/context";
 import { Button } from "@/ui/Button";
 import { ButtonRow } from "@/ui/ButtonRow";
+import { CheckMark } from "@/ui/CheckMark";
 import { Column } from "@/ui/Layout";
 import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { TextField } from "@/ui/TextField";
 
-import { CheckMark } from "./CheckMark";
 import { StepHeading, type StepProps } from "./StepHeading";
 
 const SEARCH_THRESHOLD = 14;

@@ -18,7 +18,7 @@ import {
 const MAX_TEXT_LENGTH = 120;
 const MAX_LARGE_TEXT_LENGTH = 4;
 
-export interface ScoreInputProps {
+interface ScoreInputProps {
   side: Side;
   name: string;
   /** An active field shows what was typed; the others show the total. */

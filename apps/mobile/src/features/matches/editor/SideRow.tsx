@@ -5,9 +5,10 @@ import { useWindowDimensions } from "react-native";
 
 import { PlayerAvatar } from "@/features/members/PlayerAvatar";
 import { useFormatter } from "@/i18n/format";
-import { createThemedStyles, getSpace, MIN_TOUCH_SIZE, RADIUS } from "@/theme";
+import { createThemedStyles, getSpace, MIN_TOUCH_SIZE, RADIUS, textStyles } from "@/theme";
 import { Column, Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
+import { estimateLongestWordWidth } from "@/ui/textWidth";
 import { Touchable } from "@/ui/Touchable";
 
 import { useMatchText } from "../useMatchText";
@@ -17,13 +18,8 @@ const TIE_WIDTH = 56;
 const AVATAR_WIDTH = 46;
 /** The gutters, the position, the tie toggle and the score field. */
 const RESERVED_WIDTH = 190 + TIE_WIDTH;
-const AVERAGE_LETTER_WIDTH = 9.5;
+const NAME_FONT_SIZE = textStyles.itemTitle.fontSize;
 const MAX_INLINE_FONT_SCALE = 1.15;
-
-/** Estimated, since a layout that depended on measuring would move under the user's finger. */
-function estimateLongestWordWidth(text: string): number {
-  return Math.max(...text.split(/[\s,-]/).map((word) => word.length)) * AVERAGE_LETTER_WIDTH;
-}
 
 interface SideRowProps {
   side: Side;
@@ -44,11 +40,15 @@ export function SideRow(props: SideRowProps): ReactElement {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const [playerId] = side.playerIds;
+  // Estimated, since a layout that depended on measuring would move under the user's finger.
   const nameWidth = (width - RESERVED_WIDTH) / fontScale;
-  const isStacked = fontScale > MAX_INLINE_FONT_SCALE || estimateLongestWordWidth(name) > nameWidth;
+  const isStacked =
+    fontScale > MAX_INLINE_FONT_SCALE ||
+    estimateLongestWordWidth(`${name} ${description ?? ""}`, NAME_FONT_SIZE) > nameWidth;
   const allNames = formatPlayerNames(sides.flatMap(({ playerIds }) => playerIds));
   const hasAvatar =
-    description === undefined && estimateLongestWordWidth(allNames) + AVATAR_WIDTH <= nameWidth;
+    description === undefined &&
+    estimateLongestWordWidth(allNames, NAME_FONT_SIZE) + AVATAR_WIDTH <= nameWidth;
   const canTie = canToggleTie(sides, side);
   const label = [name, description, side.position !== null && formatOrdinal(side.position)];
   const canRank = canToggleRank(sides, side);

@@ -2,7 +2,6 @@ import { formatClock } from "@palmares/core";
 import Pencil from "lucide-react-native/icons/pencil";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { ChipGroup } from "@/ui/Chip";
 import { IconButton } from "@/ui/IconButton";
@@ -28,15 +27,13 @@ export function DurationPicker({ mode }: { mode: LimitedTimerMode }): ReactEleme
 
   return (
     <Row gap={1} justify="center" wrap>
-      <View style={styles.presets}>
-        <ChipGroup
-          label={t("tools.timer.duration.title")}
-          options={PRESET_SECONDS[mode].map((value) => ({ value, label: formatClock(value) }))}
-          value={limitSecondsByMode[mode]}
-          onChange={setLimit}
-          isCentered
-        />
-      </View>
+      <ChipGroup
+        label={t("tools.timer.duration.title")}
+        options={PRESET_SECONDS[mode].map((value) => ({ value, label: formatClock(value) }))}
+        value={limitSecondsByMode[mode]}
+        onChange={setLimit}
+        isCentered
+      />
       <IconButton
         icon={Pencil}
         label={t("tools.timer.duration.custom")}
@@ -52,5 +49,3 @@ export function DurationPicker({ mode }: { mode: LimitedTimerMode }): ReactEleme
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ presets: { maxWidth: "100%" } });

@@ -14,7 +14,7 @@ export function TimerModeChips({ onChange }: { onChange(mode: TimerMode): void }
       label={t("tools.timer.selectMode")}
       options={TIMER_MODES.map((mode) => ({ value: mode, label: t(`tools.timer.modes.${mode}`) }))}
       value={timerMode}
-      onChange={(mode) => mode !== timerMode && onChange(mode)}
+      onChange={onChange}
       isCentered
     />
   );

@@ -9,11 +9,11 @@ import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CheckMark } from "@/features/matches/editor/CheckMark";
 import { PlayerAvatar } from "@/features/members/PlayerAvatar";
 import { PlayerDirectoryProvider, usePlayerDirectory } from "@/features/members/playerDirectory";
 import { type LeagueView, useLeagues } from "@/sync";
 import { Button } from "@/ui/Button";
+import { CheckMark } from "@/ui/CheckMark";
 import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
 import { Select } from "@/ui/Select";

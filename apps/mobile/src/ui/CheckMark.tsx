@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { createThemedStyles } from "@/theme";
-import { Icon } from "@/ui/Icon";
+
+import { Icon } from "./Icon";
 
 const SIZE = 28;
 
