@@ -55,7 +55,16 @@ async def test_code_response_is_the_same_with_and_without_an_account(client, sig
     assert (known.status_code, known.content) == (unknown.status_code, unknown.content)
 
 
-@pytest.mark.parametrize("email", ["", "ana", "ana@example.com\r\nBcc: ben@example.com"])
+@pytest.mark.parametrize(
+    "email",
+    [
+        "",
+        "ana",
+        "ana@example.com\r\nBcc: ben@example.com",
+        "=?utf-8?q?ben?=@example.com",
+        "=?utf-8?q?ana=0d=0a?=@example.com",
+    ],
+)
 async def test_malformed_email_is_refused(client, email):
     response = await client.post("/auth/code", json={"email": email})
 
@@ -148,6 +157,26 @@ async def test_rate_limit_counts_each_address_separately(create_client, sign_in,
     responses = [await post_from(address) for address in ("192.0.2.1", "192.0.2.1", "192.0.2.2")]
 
     assert [response.status_code == 429 for response in responses] == [False, True, False]
+
+
+@pytest.mark.parametrize(
+    ("first_address", "second_address", "expected_status"),
+    [
+        ("2001:db8:0:1::1", "2001:db8:0:1::2", 429),
+        ("2001:db8:0:2::1", "2001:db8:0:3::1", 204),
+        ("::ffff:198.51.100.1", "::ffff:198.51.100.2", 204),
+    ],
+)
+async def test_ipv6_addresses_share_a_rate_limit_only_within_a_subnet(
+    create_client, first_address, second_address, expected_status
+):
+    async def request_code_from(address):
+        async with create_client(address, code_request_limit_per_address=1) as client:
+            return await client.post("/auth/code", json={"email": generate_email()})
+
+    await request_code_from(first_address)
+
+    assert (await request_code_from(second_address)).status_code == expected_status
 
 
 async def test_sign_out_revokes_only_its_own_session(client, sign_in):

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -14,6 +15,18 @@ from palmares.services import AppSettings
 from palmares.settings import Settings
 
 WINDOW = timedelta(hours=1)
+IPV6_SUBNET_PREFIX_LENGTH = 64
+
+
+def get_address_key(host: str) -> str:
+    """Return the subnet of an IPv6 `host`, since one client can use every address in it."""
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(
+        address.ipv4_mapped or IPv6Network((address, IPV6_SUBNET_PREFIX_LENGTH), strict=False)
+    )
 
 
 @dataclass(frozen=True)
@@ -29,8 +42,8 @@ class RateLimiter:
 
     async def limit_by_address(self, action: str, limit: int) -> None:
         # Behind a trusted proxy, uvicorn has already replaced this with the forwarded address.
-        client = self.request.client
-        await self.limit_by_key(f"{action}:address:{client.host if client else ''}", limit)
+        host = self.request.client.host if self.request.client else ""
+        await self.limit_by_key(f"{action}:address:{get_address_key(host)}", limit)
 
     async def limit_by_key(self, key: str, limit: int) -> None:
         is_expired = RateLimitModel.expires_at <= func.now()

@@ -20,8 +20,15 @@ class User(Schema):
     created_at: Instant
 
 
+def normalize_email(email: str) -> str:
+    # A mail header decodes an RFC 2047 encoded word, which would change the recipient.
+    if "=?" in email:
+        raise ValueError("email must not contain an encoded word")
+    return email.lower()
+
+
 class CodeRequest(Schema):
-    email: Annotated[EmailStr, AfterValidator(str.lower)]
+    email: Annotated[EmailStr, AfterValidator(normalize_email)]
     locale: Locale = "en"
 
 
