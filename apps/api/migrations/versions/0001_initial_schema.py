@@ -89,8 +89,8 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("auth_id", name=op.f("uq_users_auth_id")),
-        sa.UniqueConstraint("avatar_url", name=op.f("uq_users_avatar_url")),
     )
+    op.create_index(op.f("ix_users_avatar_url"), "users", ["avatar_url"], unique=False)
     op.create_table(
         "leagues",
         sa.Column("name", sa.Text(), nullable=False),
@@ -122,8 +122,8 @@ def upgrade() -> None:
     op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
     op.create_table(
         "applied_changes",
-        sa.Column("league_id", sa.Uuid(), nullable=False),
         sa.Column("change_id", sa.Uuid(), nullable=False),
+        sa.Column("league_id", sa.Uuid(), nullable=False),
         sa.Column("status", sa.Text(), nullable=False),
         sa.Column("warning_code", sa.Text(), nullable=True),
         sa.CheckConstraint(
@@ -463,6 +463,7 @@ def downgrade() -> None:
     op.drop_table("sessions")
     op.drop_index(op.f("ix_leagues_owner_id"), table_name="leagues")
     op.drop_table("leagues")
+    op.drop_index(op.f("ix_users_avatar_url"), table_name="users")
     op.drop_table("users")
     op.drop_table("sign_in_codes")
     op.drop_table("rate_limits")

@@ -13,7 +13,9 @@ class UserModel(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     auth_id: Mapped[str] = mapped_column(unique=True)
     display_name: Mapped[str | None]
-    avatar_url: Mapped[str | None] = mapped_column(unique=True)
+    # Not unique: updating a unique column blocks other transactions' foreign key checks on the
+    # row, which can deadlock with a league's lock.
+    avatar_url: Mapped[str | None] = mapped_column(index=True)
     locale: Mapped[str]
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
