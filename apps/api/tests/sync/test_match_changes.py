@@ -111,6 +111,17 @@ async def test_saving_identical_content_twice_is_no_conflict(owner, league, save
     assert await league.read_audit() == []
 
 
+async def test_older_identical_save_does_not_let_an_older_edit_win(owner, save, match_id):
+    await owner.apply(build_edit(save, get_instant(hours=-1), note="latest"))
+
+    await owner.push(
+        build_edit(save, get_instant(hours=-3), note="latest"),
+        build_edit(save, get_instant(hours=-2), note="earlier"),
+    )
+
+    assert (await owner.pull_record("matches", match_id))["note"] == "latest"
+
+
 async def test_dismissing_clears_the_conflict(owner, league, save, match_id):
     await owner.push(build_edit(save, note="first"), build_edit(save, note="second"))
 

@@ -116,7 +116,9 @@ async def edit_match(
 ) -> Outcome:
     # Two devices that saved the same content have nothing to resolve.
     if create_snapshot(match) == create_snapshot(stored):
-        await context.update_record(MATCHES, match.id, get_save_values(change))
+        values = get_save_values(change)
+        values["updated_at"] = max(values["updated_at"], stored.updated_at)
+        await context.update_record(MATCHES, match.id, values)
         return Outcome("applied", warning_code)
 
     if is_superseded(change, stored):
