@@ -124,3 +124,21 @@ test("correcting the oldest match pushes one record and pulls one", async () => 
   expect(pushedCount).toBe(1);
   expect(pulledRecords).toMatchObject([{ id: oldestId, note: "Corrected" }]);
 });
+
+test("a league deleted between its push and its first pull leaves the device", async () => {
+  const account = await createAccount("Marta");
+  const device = await NodeDevice.signIn(API_URL, account);
+  const creation = buildLeagueCreate({ name: "Friday Crew" });
+  device.save(creation.leagueId, [creation]);
+  device.sendRequest = async (request) => {
+    if (request.url.includes("/sync/pull")) {
+      const path = { league_id: creation.leagueId };
+      await account.client.DELETE("/leagues/{league_id}", { params: { path } });
+    }
+    return fetch(request);
+  };
+
+  await device.sync();
+
+  expect(device.session.store.getLeagues()).toEqual([]);
+});

@@ -55,7 +55,8 @@ async def open_transaction(database: AppDatabase) -> AsyncIterator[AsyncSession]
 
 
 async def open_snapshot(database: AppDatabase) -> AsyncIterator[AsyncSession]:
-    async with database.create_snapshot_session() as session:
+    # Commits, although it only reads: on a rollback psycopg drops its prepared statements.
+    async with database.create_snapshot_session.begin() as session:
         yield session
 
 

@@ -67,6 +67,8 @@ async def test_a_push_that_commits_late_is_still_pulled(owner, member, league, d
 async def test_a_page_is_one_snapshot(owner, member, league, monkeypatch):
     guest = build_player()
     save = league.build_match_save([guest["id"], league.guest_ids[0]])
+    earlier_save = league.build_match_save()
+    await owner.apply(earlier_save)
     read_page = MATCHES.read_page
 
     async def push_then_read_page(*arguments):
@@ -77,7 +79,8 @@ async def test_a_page_is_one_snapshot(owner, member, league, monkeypatch):
 
     pages = [await member.pull_page(), await member.pull_page()]
 
-    assert [list_ids([page], "matches") for page in pages] == [[], [save["record"]["id"]]]
+    assert list_ids(pages[:1], "matches") == list_record_ids([earlier_save])
+    assert list_ids(pages[1:], "matches") == list_record_ids([save])
 
 
 async def test_joining_an_older_league_brings_all_of_it(owner, stranger, league):
@@ -194,6 +197,28 @@ async def test_a_deleted_league_is_reported(owner, member, league):
     page = await member.pull_page()
 
     assert page["removals"] == [{"leagueId": league.id, "reason": "deleted"}]
+
+
+async def test_a_league_deleted_before_its_first_pull_is_reported(owner, league):
+    await owner.request("DELETE", league.path)
+
+    response = await owner.request("GET", "/sync/pull", params={"leagueId": league.id})
+
+    assert response.json()["removals"] == [{"leagueId": league.id, "reason": "deleted"}]
+
+
+async def test_a_removal_before_the_first_pull_is_reported(member, league, remove_member):
+    await remove_member(member)
+
+    response = await member.request("GET", "/sync/pull", params={"leagueId": league.id})
+
+    assert response.json()["removals"] == [{"leagueId": league.id, "reason": "removed"}]
+
+
+async def test_a_league_id_parameter_grants_no_access(stranger, league):
+    response = await stranger.request("GET", "/sync/pull", params={"leagueId": league.id})
+
+    assert not any(response.json()["records"].values())
 
 
 async def test_a_cursor_grants_no_access(owner, stranger, league):

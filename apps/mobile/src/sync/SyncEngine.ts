@@ -7,7 +7,7 @@ import type { Unsubscribe } from "@/services/types";
 import { Backoff } from "./Backoff";
 import { LiveConnection } from "./LiveConnection";
 import { findNews, type News } from "./news";
-import { applyPull, type PullContext, readCursor } from "./pull";
+import { applyPull, getHeldLeagueIds, type PullContext, readCursor } from "./pull";
 import { applyPushResponse, selectBatch, sendBatch } from "./push";
 import type { SyncServices } from "./services";
 import { countUnsynced, getFailurePhase, type SyncStatus } from "./syncStatus";
@@ -176,10 +176,11 @@ export class SyncEngine extends EventEmitter<{ status: [SyncStatus]; news: [News
   }
 
   private async pull(): Promise<void> {
-    const { api, storage } = this.options;
+    const { api, storage, store } = this.options;
     while (!this.isClosed) {
       const since = this.pages[this.pages.length - 1]?.cursor ?? readCursor(storage);
-      const page = await unwrapResponse(api.GET("/sync/pull", { params: { query: { since } } }));
+      const query = { since, leagueId: getHeldLeagueIds(store) };
+      const page = await unwrapResponse(api.GET("/sync/pull", { params: { query } }));
       if (this.isClosed) return;
       this.pages = page.isReset ? [page] : [...this.pages, page];
       if (page.hasMore) continue;

@@ -24,6 +24,19 @@ export function readCursor(storage: KeyValueStorage): string | undefined {
   return storage.getString(CURSOR_KEY);
 }
 
+/** The cursor lacks a league that was pushed and never pulled, so a pull names these as well. */
+export function getHeldLeagueIds(store: RecordStore): string[] {
+  return store
+    .getLeagues()
+    .filter(isHeld)
+    .map(({ leagueId }) => leagueId);
+}
+
+/** Whether the server has confirmed the league and has not yet reported its removal. */
+function isHeld(league: LeagueStorage): boolean {
+  return league.getState().readOnlyReason === null && league.hasRecord(league.leagueId);
+}
+
 function applyRecords(
   league: LeagueStorage,
   records: RecordSet,
@@ -93,9 +106,7 @@ export function applyPull(pages: readonly PullResponse[], context: PullContext):
   if (cursor !== undefined && cursor !== readCursor(storage)) storage.set(CURSOR_KEY, cursor);
 
   for (const league of store.getLeagues()) {
-    const { isDiscarded, readOnlyReason } = league.getState();
-    const isInCursor = readOnlyReason === null && league.hasRecord(league.leagueId);
-    if (isDiscarded && !isInCursor) store.eraseLeague(league);
+    if (league.getState().isDiscarded && !isHeld(league)) store.eraseLeague(league);
   }
   store.publish([...recordsByLeagueId.keys(), ...removals.map(({ leagueId }) => leagueId)]);
 }

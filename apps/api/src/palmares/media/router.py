@@ -57,7 +57,7 @@ async def upload_photo(
 ) -> UploadResponse:
     """Store the bytes of a synced photo. Repeating an upload returns the first one's key."""
     # A session of its own, so that decoding holds neither a connection nor the league's lock.
-    async with database.create_session() as read_session:
+    async with database.create_session.begin() as read_session:
         photo = await get_visible_photo(read_session, photo_id, user.id)
     if photo.storage_key:
         return UploadResponse(storage_key=photo.storage_key)

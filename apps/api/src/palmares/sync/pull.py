@@ -23,6 +23,7 @@ SELECT_LATEST_VERSIONS = (
     .where(MembershipModel.user_id == bindparam("user_id"))
     .order_by(LeagueModel.id)
 )
+SELECT_TABLE_VERSIONS = select(*(table.latest_version for table in RECORD_TABLES))
 SELECT_FORMER_LEAGUES = select(
     LeagueModel.id,
     LeagueModel.deleted_at,
@@ -42,8 +43,9 @@ class Page:
 
 
 async def read_changes(
-    connection: AsyncConnection, user_id: UUID, cursor: Cursor | None
+    connection: AsyncConnection, user_id: UUID, cursor: Cursor | None, held_league_ids: list[UUID]
 ) -> PullResponse:
+    """`held_league_ids` covers a league that the device has pushed and never pulled."""
     epoch = await read_epoch(connection)
     rows = await connection.execute(SELECT_LATEST_VERSIONS, {"user_id": user_id})
     latest_versions = {row.id: row.latest_version for row in rows}
@@ -71,7 +73,7 @@ async def read_changes(
         if page.remaining_count == 0:
             break
 
-    former_ids = [league_id for league_id in cursor.leagues if league_id not in latest_versions]
+    former_ids = sorted({*cursor.leagues, *held_league_ids} - latest_versions.keys())
     return PullResponse(
         cursor=encode_cursor(Cursor(epoch=epoch, leagues=progress_by_league_id)),
         has_more=progress_by_league_id != latest_versions,
@@ -104,14 +106,17 @@ async def fill_page(
     any position, so it is never skipped.
     """
     positions = get_positions(progress)
+    # The usual pull brings one match, so this query saves one for each of the other tables.
+    versions = (await connection.execute(SELECT_TABLE_VERSIONS, {"league_id": league_id})).one()
     for index, table in enumerate(RECORD_TABLES):
-        records = await table.read_page(
-            connection, league_id, positions[index], page.remaining_count
-        )
-        page.records[table.name] += records
-        if page.remaining_count == 0:
-            positions[index] = (records[-1].version, records[-1].id)
-            return positions
+        if get_end_position(versions[index] or 0) > positions[index]:
+            records = await table.read_page(
+                connection, league_id, positions[index], page.remaining_count
+            )
+            page.records[table.name] += records
+            if page.remaining_count == 0:
+                positions[index] = (records[-1].version, records[-1].id)
+                return positions
         positions[index] = get_end_position(latest_version)
     return latest_version
 

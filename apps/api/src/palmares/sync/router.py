@@ -1,4 +1,7 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
 
 from palmares.auth.dependencies import CurrentUser
 from palmares.database import DatabaseSession, SnapshotSession
@@ -19,7 +22,17 @@ async def push_changes(
 
 @router.get("/pull")
 async def pull_records(
-    user: CurrentUser, session: SnapshotSession, since: str | None = None
+    user: CurrentUser,
+    session: SnapshotSession,
+    held_league_ids: Annotated[
+        list[UUID],
+        Query(
+            alias="leagueId",
+            default_factory=list,
+            description="Reports this league's removal even if `since` does not hold it.",
+        ),
+    ],
+    since: str | None = None,
 ) -> PullResponse:
     cursor = decode_cursor(since) if since else None
-    return await read_changes(await session.connection(), user.id, cursor)
+    return await read_changes(await session.connection(), user.id, cursor, held_league_ids)

@@ -6,7 +6,18 @@ from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, and_, any_, bindparam, select, tuple_
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    func,
+    select,
+    tuple_,
+)
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -74,6 +85,11 @@ class RecordTable(Generic[Record]):
         self.adapter = adapter
         self.children = children
         self.select_by_ids = select(model.__table__).where(build_id_filter(model.id, league_id))
+        self.latest_version = (
+            select(func.max(model.version))
+            .where(league_id == bindparam("league_id"))
+            .scalar_subquery()
+        )
         self.select_page = (
             select(model.__table__)
             .where(
