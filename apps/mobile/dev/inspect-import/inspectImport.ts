@@ -14,6 +14,7 @@ import {
   getDateOrderEvidence,
   getDecimalMarkEvidence,
   getMappingProblem,
+  hasAmbiguousZero,
   type ImportHistory,
   type ImportIssue,
   planImport,
@@ -64,6 +65,9 @@ function convertTable(table: CsvTable, dateOrder: DateOrder | undefined): Import
     console.error(
       `warning: ${ambiguousCell} is read with the decimal mark "${mapping.decimalMark}"`,
     );
+  }
+  if (hasAmbiguousZero(table, mapping.roles)) {
+    console.error("warning: 0 in a player's column is read as a score, not as an absence");
   }
   return convertCsv(table, mapping);
 }

@@ -86,6 +86,29 @@ describe("restore", () => {
     expect(await screen.findByLabelText(/^1st, Marta, rating 1016/)).toBeOnTheScreen();
   });
 
+  test("gives a complete restore the league's name", async () => {
+    const app = await renderApp({ url: "/restore", account: "local" });
+    await pickFile(app, BACKUP_TEXT);
+
+    await pressButton(app, "Restore league");
+
+    expect(await screen.findByText("Friday Crew")).toBeOnTheScreen();
+  });
+
+  test("names the league as incomplete when the app closes midway", async () => {
+    const backup = JSON.parse(BACKUP_TEXT);
+    backup.matches = Array(1000).fill(backup.matches[1]);
+    const app = await renderApp({ url: "/restore", account: "local" });
+    await pickFile(app, JSON.stringify(backup));
+    await pressButton(app, "Restore league");
+    await screen.findByText(/^[1-9]\d\d of 1,000 matches$/, {}, { interval: 1 });
+
+    app.app.unmount();
+    await renderApp({ url: "/leagues", services: app.services });
+
+    expect(screen.getByText("Incomplete: delete and restore again")).toBeOnTheScreen();
+  });
+
   test("asks for the name of a user who is none of the players", async () => {
     const app = await renderApp({ url: "/restore", account: "local" });
     await pickFile(app, BACKUP_TEXT);

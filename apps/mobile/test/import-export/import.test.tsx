@@ -152,6 +152,19 @@ describe("a BG Stats export", () => {
 });
 
 describe("a spreadsheet", () => {
+  test("leaves out a player whose 0 means that they did not play", async () => {
+    const app = await openLeagueScreen("import");
+    await pickFile(app, "date,game,Marta,Diego,Tom\n2024-03-15,Azul,30,20,0");
+
+    await app.user.press(screen.getByRole("radio", { name: "Did not play" }));
+    await pressButton(app, "Continue");
+    await screen.findByText("What we found");
+    await pressButton(app, "Continue");
+    await finishImport(app);
+
+    expect(readStoredLeague(app).replay.matches).toMatchObject([{ results: { length: 2 } }]);
+  });
+
   test("waits for the date order when its dates could be either", async () => {
     const app = await openLeagueScreen("import");
     await pickFile(app, "date,game,Marta,Diego\n01/02/2024,Azul,30,20");

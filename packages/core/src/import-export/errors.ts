@@ -7,6 +7,7 @@ export type ImportErrorCode =
   | "damaged_file"
   | "newer_version"
   | "no_header"
+  | "second_header"
   | "too_many_columns"
   | "no_plays"
   | "invalid_quotes";

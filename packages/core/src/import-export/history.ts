@@ -48,6 +48,8 @@ export type SkipReason =
   | "invalid_position"
   | "unknown_winner"
   | "extra_cells"
+  | "truncated_row"
+  | "total_row"
   | "invalid_quotes";
 
 export type WarningReason =
@@ -55,6 +57,7 @@ export type WarningReason =
   | "invalid_duration"
   | "no_result"
   | "split_rematch"
+  | "restarted_positions"
   | "name_shortened"
   | "note_shortened";
 

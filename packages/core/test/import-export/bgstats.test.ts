@@ -43,6 +43,12 @@ it("converts a whole export", () => {
   ]);
 });
 
+it("skips only the plays of a game that has no name", () => {
+  const history = convertPlays([buildPlay(WIN_AND_LOSS)], { name: undefined });
+
+  expect(history.skipped).toMatchObject([{ reason: "missing_game" }]);
+});
+
 describe("positions", () => {
   it.each([
     [
@@ -86,6 +92,8 @@ describe("positions", () => {
       { highestWins: false },
       [1, 3, 2],
     ],
+    ["the default for an empty flag", {}, { highestWins: "" }, [1, 3, 2]],
+    ["the default for a null flag", {}, { highestWins: null }, [1, 3, 2]],
     ["a game without points", {}, { highestWins: false, noPoints: true }, [1, 3, 2]],
   ])("takes the score direction from %s", (_, play, game, expected) => {
     expect(convertPlay(toScores("31", "8", "19"), play, game).positions).toEqual(expected);

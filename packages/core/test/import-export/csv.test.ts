@@ -1,25 +1,8 @@
 import { describe, expect, it } from "vitest";
 
-import {
-  getMappingProblem,
-  getScoreRankedGames,
-  proposeColumnMapping,
-  setColumnRole,
-} from "../../src/import-export";
-import { buildGame } from "../support";
-import { describePlays, readCsv, readTable } from "./support/importFile";
+import { CLEAN_FILE, CLEAN_PLAYS, HEADER } from "./support/cleanFile";
+import { describePlays, readCsv } from "./support/importFile";
 
-const HEADER = "Date,Game,Player,Position,Score";
-const CLEAN_FILE = `${HEADER}
-2024-03-15,Catan,José,1,10.5
-2024-03-15,Catan,Bea,2,8
-2024-03-22,Azul,Bea,1,1200
-2024-03-22,Azul,José,2,-4
-`;
-const CLEAN_PLAYS = [
-  "2024-03-15 Catan: José 1 (10.5), Bea 2 (8)",
-  "2024-03-22 Azul: Bea 1 (1200), José 2 (-4)",
-];
 const SEMICOLON_FILE = CLEAN_FILE.replaceAll(",", ";").replace("10.5", "10,5");
 
 describe("spellings of one file", () => {
@@ -63,150 +46,13 @@ describe("spellings of one file", () => {
   });
 });
 
-describe("shapes", () => {
-  it.each([
-    [
-      "a winner flag",
-      "date,game,name,winner\n2024-03-15,Go,Ana,no\n2024-03-15,Go,Bea,sí",
-      "Ana 2, Bea 1",
-    ],
-    [
-      "a winner's name",
-      "date,game,name,winner\n2024-03-15,Go,Ana,Bea\n2024-03-15,Go,Bea,Bea",
-      "Ana 2, Bea 1",
-    ],
-    [
-      "averaged positions",
-      "date,game,player,rank\n2024-03-15,Go,Ana,1.5\n2024-03-15,Go,Bea,1.5\n2024-03-15,Go,Tom,3",
-      "Ana 1, Bea 1, Tom 2",
-    ],
-    [
-      "unranked players",
-      "date,game,player,rank\n2024-03-15,Go,Ana,\n2024-03-15,Go,Bea,1\n2024-03-15,Go,Tom,",
-      "Ana 2, Bea 1, Tom 2",
-    ],
-    [
-      "column groups",
-      "date,game,player 1 name,player 1 score,player 1 win,player 2 name,player 2 score,player 2 win,player 3 name\n2024-03-15,Go,Ana,7,0,Bea,7,1,",
-      "Ana 2 (7), Bea 1 (7)",
-    ],
-    [
-      "column groups out of order",
-      "fecha,juego,puntos 2,jugador 1,jugador 2,puntos 1\n2024-03-15,Go,9,Ana,Bea,3",
-      "Ana 2 (3), Bea 1 (9)",
-    ],
-    [
-      "one winner column for a row of players",
-      "date,game,player 1,player 2,player 3,winners\n2024-03-15,Go,Ana,Bea,Tom,Ana & Tom",
-      "Ana 1, Bea 2, Tom 1",
-    ],
-    [
-      "a score column for each player",
-      "date,game,Ana,Bea,Tom,Total\n2024-03-15,Go,30,45,,75",
-      "Ana 2 (30), Bea 1 (45)",
-    ],
-    [
-      "a position column for each player",
-      "date,game,Ana,Bea,Tom\n2024-03-15,Go,2,1,3",
-      "Ana 2, Bea 1, Tom 3",
-    ],
-    [
-      "names in finishing order",
-      "date,game,1st,2nd,3rd\n2024-03-15,Go,Ana,Bea,Tom",
-      "Ana 1, Bea 2, Tom 3",
-    ],
-    ["a winner and a loser", "date,game,winner,loser\n2024-03-15,Go,Ana,Bea", "Ana 1, Bea 2"],
-  ])("reads %s", (_, text, expectedResults) => {
-    expect(describePlays(readCsv(text))).toEqual([`2024-03-15 Go: ${expectedResults}`]);
-  });
-
-  it("groups interleaved rows by match id", () => {
-    const text =
-      "match,date,game,player,rank\n1,2024-03-15,Go,Ana,1\n2,2024-03-15,Go,Ana,2\n1,2024-03-15,Go,Bea,2\n2,2024-03-15,Go,Bea,1";
-
-    expect(describePlays(readCsv(text))).toEqual([
-      "2024-03-15 Go: Ana 1, Bea 2",
-      "2024-03-15 Go: Ana 2, Bea 1",
-    ]);
-  });
-
-  it("starts a rematch where a player repeats, and says so", () => {
-    const history = readCsv(`${CLEAN_FILE}2024-03-22,Azul,Bea,1,1200\n2024-03-22,Azul,José,2,-4`);
-
-    expect(new Set(history.plays.map(({ key }) => key)).size).toBe(3);
-    expect(history.warnings).toMatchObject([{ reason: "split_rematch", lineNumber: 6 }]);
-  });
-
-  it("does not take a venue for a position", () => {
-    const table = readTable("date,place,game,player,score\n2024-03-15,Home,Go,Ana,3");
-
-    expect(proposeColumnMapping(table).roles).toEqual([
-      "date",
-      "ignored",
-      "game",
-      "player",
-      "score",
-    ]);
-  });
-
-  it("ranks the chosen games by lowest score", () => {
-    const text = "date,game,Ana,Bea\n2024-03-15,Golf,31,8\n2024-03-15,Azul,31,8";
-
-    expect(describePlays(readCsv(text, { lowestScoreGames: ["golf"] }))).toEqual([
-      "2024-03-15 Golf: Ana 2 (31), Bea 1 (8)",
-      "2024-03-15 Azul: Ana 1 (31), Bea 2 (8)",
-    ]);
-  });
-});
-
-describe("questions for the user", () => {
-  it.each([
-    ["missing_date", "game,player,score\nGo,Ana,3"],
-    ["missing_players", "date,game,score\n2024-03-15,Go,3"],
-    ["missing_result", "date,game,player\n2024-03-15,Go,Ana"],
-    ["missing_game", "date,player,score\n2024-03-15,Ana,3"],
-    ["missing_date_order", "date,game,player,score\n01/02/2024,Go,Ana,3"],
-    ["missing_date_order", "date,game,player,score\n13/02/2024,Go,Ana,3\n02/13/2024,Go,Bea,3"],
-  ])("reports %s", (problem, text) => {
-    expect(getMappingProblem(proposeColumnMapping(readTable(text)))).toBe(problem);
-  });
-
-  it("settles the date order for the whole file from one date", () => {
-    const history = readCsv("date,game,Ana,Bea\n01/02/2024,Go,30,20\n02/13/2024,Go,30,20");
-
-    expect(describePlays(history)[0]).toContain("2024-01-02");
-  });
-
-  it("asks for the date order again when another column becomes the date", () => {
-    const table = readTable("game,Ana,Bea,jour\nGo,30,20,01/02/2024");
-    const mapping = setColumnRole(table, proposeColumnMapping(table), 3, "ignored");
-
-    expect(setColumnRole(table, mapping, 3, "date").dateOrder).toBeNull();
-  });
-
-  it("takes the score direction from the league's games", () => {
-    const games = [buildGame("Golf", { isLowestScoreBest: true }), buildGame("Azul")];
-
-    expect(proposeColumnMapping(readTable(CLEAN_FILE), games).lowestScoreGames).toEqual(["golf"]);
-  });
-
-  it("asks for the score direction only where scores decide the order", () => {
-    const tables = [CLEAN_FILE, "date,game,Ana,Bea\n2024-03-15,Golf,31,8"].map(readTable);
-
-    const games = tables.map((table) => [
-      ...getScoreRankedGames(table, proposeColumnMapping(table)).values(),
-    ]);
-
-    expect(games).toEqual([[], ["Golf"]]);
-  });
-});
-
 describe("bad rows", () => {
   it.each([
     ["invalid_date", "2024-02-30,Go,Ana,1,3"],
     ["missing_date", ",Go,Ana,1,3"],
     ["missing_game", "2024-03-29,,Ana,1,3"],
     ["missing_player", "Total,,,6,1214"],
+    ["total_row", ",,Total,,18.5"],
     ["too_few_players", "2024-03-29,Go,Ana,1,3"],
     ["extra_cells", "2024-03-29,Go, Go, Go,Ana,1,3"],
     ["invalid_quotes", '2024-03-29,"Go,Ana,1,3'],
@@ -216,6 +62,23 @@ describe("bad rows", () => {
 
     expect(describePlays(history)).toEqual(CLEAN_PLAYS);
     expect(history.skipped).toMatchObject([{ reason, lineNumber: 4 }]);
+  });
+
+  it.each([
+    ["extra_cells", "2024-03-22,Azul,Tom,3,1,5\n"],
+    ["truncated_row", "2024-03-22,Azul,Tom,3"],
+  ])("skips the whole match of a row with %s", (reason, row) => {
+    const history = readCsv(CLEAN_FILE + row);
+
+    expect(describePlays(history)).toEqual([CLEAN_PLAYS[0]]);
+    expect(history.skipped).toMatchObject([{ reason, lineNumber: 6 }]);
+  });
+
+  it("does not subtract a scoreline", () => {
+    const history = readCsv("date,game,winner,loser,score\n2024-03-15,Go,Ana,Bea,3-1");
+
+    expect(describePlays(history)).toEqual(["2024-03-15 Go: Ana 1, Bea 2"]);
+    expect(history.warnings).toMatchObject([{ reason: "invalid_score", value: "3-1" }]);
   });
 
   it("counts title rows and quoted line breaks in line numbers", () => {

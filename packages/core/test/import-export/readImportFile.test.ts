@@ -15,6 +15,7 @@ it.each([
   ["too_many_columns", `date${",Ana".repeat(250)}\n2024-03-15,1`],
   ["no_header", "Shopping list\nEggs\n"],
   ["no_header", "2024-03-15,Go,Ana,3\n"],
+  ["second_header", "date,game,Ana,Bea\n2024-03-15,Go,3,4\ndate,game,Tom,Ana\n2024-03-22,Go,3,4"],
   ["invalid_quotes", `date,game,Ana,Bea\n${'2024-03-15,"Go" on,3,4\n'.repeat(30)}`],
 ])("refuses a file with %s", (code, text) => {
   expect(() => readText(text)).toThrow(expect.objectContaining({ code }));

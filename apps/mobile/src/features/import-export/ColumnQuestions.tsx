@@ -6,6 +6,7 @@ import {
   formatLocalDay,
   getDateOrderEvidence,
   getDecimalMarkEvidence,
+  hasAmbiguousZero,
   parseDate,
   parseNumber,
 } from "@palmares/core/import-export";
@@ -91,6 +92,26 @@ export function DecimalMarkQuestion({
         options={options}
         value={mapping.decimalMark}
         onChange={(decimalMark) => onChange({ ...mapping, decimalMark })}
+      />
+    </Question>
+  );
+}
+
+export function ZeroQuestion({ table, mapping, onChange }: MappingProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (!hasAmbiguousZero(table, mapping.roles)) return null;
+
+  const label = t("importExport.columns.zero");
+  return (
+    <Question label={label}>
+      <ChipGroup
+        label={label}
+        options={[
+          { value: "score", label: t("importExport.columns.zeroScore") },
+          { value: "absent", label: t("importExport.columns.zeroAbsent") },
+        ]}
+        value={mapping.isZeroAbsent ? "absent" : "score"}
+        onChange={(meaning) => onChange({ ...mapping, isZeroAbsent: meaning === "absent" })}
       />
     </Question>
   );

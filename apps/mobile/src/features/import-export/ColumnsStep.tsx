@@ -20,7 +20,12 @@ import { Select } from "@/ui/Select";
 import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
 
-import { DateOrderQuestion, DecimalMarkQuestion, type MappingProps } from "./ColumnQuestions";
+import {
+  DateOrderQuestion,
+  DecimalMarkQuestion,
+  type MappingProps,
+  ZeroQuestion,
+} from "./ColumnQuestions";
 import { LowestScoreGames } from "./LowestScoreGames";
 import { waitForPaint } from "./waitForPaint";
 
@@ -42,7 +47,6 @@ function ColumnRow({ index, table, mapping, onChange }: MappingProps & { index: 
     <>
       <Column style={styles.row}>
         <Row gap={2} justify="space-between" wrap>
-          {" "}
           <Text variant="itemTitle" color={role === "ignored" ? "textMuted" : "text"}>
             {name}
           </Text>
@@ -56,7 +60,7 @@ function ColumnRow({ index, table, mapping, onChange }: MappingProps & { index: 
             value={role}
             onChange={(value) => onChange(setColumnRole(table, mapping, index, value))}
           />
-        </Row>{" "}
+        </Row>
         <Text variant="caption" color="textMuted" numberOfLines={1}>
           {[...cells].slice(0, SAMPLE_CELL_COUNT).join(" · ") || t("importExport.columns.empty")}
         </Text>
@@ -98,6 +102,7 @@ export function ColumnsStep({
       <Heading title={t("importExport.columns.title")} subtitle={fileName} />
       <DateOrderQuestion {...props} />
       <DecimalMarkQuestion {...props} />
+      <ZeroQuestion {...props} />
       {!mapping.roles.includes("game") && (
         <TextField
           label={t("importExport.columns.gameName")}

@@ -49,7 +49,7 @@ export function ProgressScreen({ title, progress, onClose }: ProgressScreenProps
           </Text>
         </Laurel>
         <Text variant="sheetTitle" align="center" role="heading">
-          {title}
+          {retry ? t("importExport.progress.stopped") : title}
         </Text>
         <View accessible role="progressbar" aria-label={countText} style={styles.track}>
           <View style={[styles.bar, { width: `${ratio * 100}%` }]} />

@@ -14,6 +14,7 @@ import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { TopBar } from "@/ui/TopBar";
 
+import { nameLeagueLast } from "./nameLeagueLast";
 import { PickFileButton } from "./PickFileButton";
 import { ProgressScreen } from "./ProgressScreen";
 import { RestoreForm } from "./RestoreForm";
@@ -70,9 +71,10 @@ export function RestoreScreen(): ReactElement {
 
   function restoreLeague(source: Backup, options: RestoreOptions): void {
     const leagueId = options.league.id;
+    const changes = createRestoreChanges(source, options, { nowMs: getTime(), createId });
     startSave({
       leagueId,
-      changes: createRestoreChanges(source, options, { nowMs: getTime(), createId }),
+      changes: nameLeagueLast(changes, t("importExport.restore.incompleteName")),
       matchCount: source.matches.length,
       onSaved: () => setRestoredLeagueId(leagueId),
     });

@@ -68,14 +68,19 @@ function parseTimestamp(text: string): number | null {
   return dayStartMs === null || timeOfDayMs === null ? null : dayStartMs + timeOfDayMs;
 }
 
+/** Absent, null and "" say nothing, so they are not a cleared flag. */
+function isFlagCleared(flag: unknown): boolean {
+  return flag === false || flag === 0;
+}
+
 function convertGame(source: BgStatsGame): ScoredGame {
   return {
     game: {
       catalogueId: source.bggId,
-      name: cleanName(source.name),
+      name: cleanName(source.name ?? ""),
       year: source.bggYear || null,
       thumbnailUrl: source.urlThumb ?? null,
-      isLowestScoreBest: !source.highestWins && !source.noPoints,
+      isLowestScoreBest: isFlagCleared(source.highestWins) && !source.noPoints,
     },
     isCooperative: Boolean(source.cooperative),
   };

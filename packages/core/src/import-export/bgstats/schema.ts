@@ -7,7 +7,7 @@ const optionalNumber = z.union([z.number(), z.literal("")]).nullish();
 
 const gameSchema = z.object({
   id: z.number(),
-  name: z.string(),
+  name: optionalText,
   bggId: z.coerce
     .number()
     .int()
@@ -17,7 +17,7 @@ const gameSchema = z.object({
   bggYear: z.coerce.number().int().min(-9999).max(9999).catch(0),
   urlThumb: z.string().max(1000).startsWith("https://").nullish().catch(null),
   cooperative: flag,
-  highestWins: z.coerce.boolean().default(true),
+  highestWins: flag,
   noPoints: flag,
 });
 
@@ -59,7 +59,10 @@ const playSchema = z.object({
     .default([]),
 });
 
-/** Compiled, because interpreting the schema would take most of the conversion's time. */
+/**
+ * Compiled, because interpreting the schema would take most of the conversion's time. Where the
+ * engine refuses `new Function`, zod returns the interpreted schema.
+ */
 export const bgStatsPlaySchema = z.compile(playSchema);
 
 export type BgStatsFile = z.infer<typeof bgStatsFileSchema>;

@@ -20,6 +20,11 @@ const GROUP_SEPARATOR_PATTERNS: Record<DecimalMark, RegExp> = { ".": /[, ']/g, "
 const PLAIN_NUMBER_PATTERN = /^-?\d+([.,]\d+)?(e[+-]?\d+)?$/i;
 /** 1.200 is 1200 or 1.2, depending on the decimal mark. */
 const AMBIGUOUS_NUMBER_PATTERN = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
+/** 3-1 is the result of both sides, which `parseScore` would subtract. */
+const SCORELINE_PATTERN = /^\d+ ?- ?\d+$/;
+const BLANK_PATTERN = /^([-–—]+|n\/a)$/i;
+const ABSENT_PATTERN = /^(x|dnp|n[apj]|no|absent|ausente|no jug[oó])$/i;
+const ZERO_PATTERN = /^0([.,]0+)?$/;
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 
 /** A leading apostrophe makes a spreadsheet show the cell as text instead of evaluating it. */
@@ -36,6 +41,16 @@ export function getNameKey(cell: string): string {
   return normalizeName(cleanName(cell).normalize("NFKC")).replace(/\.$/, "");
 }
 
+/** `getNameKey` with a cache, since a file repeats a few names in every row. */
+export function createNameKeyGetter(): typeof getNameKey {
+  const keysByCell = new Map<string, string>();
+  return (cell) => {
+    const key = keysByCell.get(cell) ?? getNameKey(cell);
+    keysByCell.set(cell, key);
+    return key;
+  };
+}
+
 /** Null when the cell is empty or is not a yes or a no. */
 export function parseFlag(cell: string): boolean | null {
   if (cell === "") return null;
@@ -44,9 +59,18 @@ export function parseFlag(cell: string): boolean | null {
   return FALSE_WORDS.has(word) ? false : null;
 }
 
-/** A cell that says "did not play" or "no value". */
+/** A cell that says "no value". */
 export function isBlank(cell: string): boolean {
-  return cell === "" || /^([-–—]+|n\/a)$/i.test(cell);
+  return cell === "" || BLANK_PATTERN.test(cell);
+}
+
+/** A cell of a player's own column that says "did not play". */
+export function isAbsent(cell: string): boolean {
+  return isBlank(cell) || ABSENT_PATTERN.test(cell);
+}
+
+export function isZero(cell: string): boolean {
+  return ZERO_PATTERN.test(cell);
 }
 
 function normalizeNumber(cell: string): string {
@@ -59,6 +83,7 @@ function normalizeNumber(cell: string): string {
 export function parseNumber(cell: string, decimalMark: DecimalMark): number | null {
   if (/^\d{1,9}$/.test(cell)) return Number(cell);
   const text = normalizeNumber(cell);
+  if (SCORELINE_PATTERN.test(text)) return null;
   const ungroupedText = GROUPED_NUMBER_PATTERNS[decimalMark].test(text)
     ? text.replace(GROUP_SEPARATOR_PATTERNS[decimalMark], "")
     : text;

@@ -2,7 +2,6 @@ import { CUSTOM_CATALOGUE_ID } from "../../ids";
 import {
   createIssue,
   type ImportHistory,
-  type IssueLog,
   type PlayLocation,
   type PlayOutcome,
   type SkipReason,
@@ -16,17 +15,18 @@ import {
   type Participant,
 } from "../outcome";
 import { cleanName } from "../text";
-import { getNameKey, isBlank, parseDuration, parseFlag } from "./cells";
+import { DAY_MS } from "../time";
+import { createNameKeyGetter, isBlank, parseDuration, parseFlag } from "./cells";
 import { type ParsedDate, parseDate, parseTime, parseUtcOffset } from "./dates";
 import { getLineLocation, groupRows, type RowGroup } from "./groupRows";
 import type { ColumnRole } from "./headers";
 import { getCell, getLayout } from "./layout";
 import type { ColumnMapping } from "./mapping";
-import { type ParticipantContext, readParticipants } from "./participants";
+import { type CellFault, type ParticipantContext, readParticipants } from "./participants";
 import type { CsvTable } from "./table";
 
-interface Conversion extends IssueLog, ParticipantContext {
-  mapping: ColumnMapping;
+interface Conversion extends ParticipantContext {
+  table: CsvTable;
   /** One object for each game, as the import plan expects. */
   gamesByKey: Map<string, SourceGame>;
   occurrenceCounts: Map<string, number>;
@@ -44,11 +44,13 @@ function getMatchCell({ rows }: RowGroup, { layout }: Conversion, role: ColumnRo
 function getPlayTime(group: RowGroup, conversion: Conversion): ParsedDate | null {
   const { date: dateCell, time: timeCell } = group.identity;
   const date = parseDate(dateCell, conversion.mapping.dateOrder ?? "dayFirst");
-  const time = isBlank(timeCell) ? { localTimeMs: 0, utcOffsetMin: null } : parseTime(timeCell);
+  const time = isBlank(timeCell) ? date : parseTime(timeCell);
   if (!date || !time) return null;
+  const dayStartMs = Math.floor(date.localTimeMs / DAY_MS) * DAY_MS;
   const utcOffsetMin = parseUtcOffset(getMatchCell(group, conversion, "utcOffset"));
   return {
-    localTimeMs: date.localTimeMs + time.localTimeMs,
+    // A time column replaces the time of day that the date cell may carry too.
+    localTimeMs: time === date ? date.localTimeMs : dayStartMs + time.localTimeMs,
     utcOffsetMin: utcOffsetMin ?? time.utcOffsetMin ?? date.utcOffsetMin,
   };
 }
@@ -56,7 +58,7 @@ function getPlayTime(group: RowGroup, conversion: Conversion): ParsedDate | null
 function getGame(name: string, group: RowGroup, conversion: Conversion): SourceGame {
   const idCell = getMatchCell(group, conversion, "catalogueId");
   const catalogueId = /^\d{1,9}$/.test(idCell) ? Number(idCell) : CUSTOM_CATALOGUE_ID;
-  const nameKey = getNameKey(name);
+  const nameKey = conversion.getNameKey(name);
   const key = `${catalogueId}:${nameKey}`;
   const game = conversion.gamesByKey.get(key) ?? {
     catalogueId,
@@ -90,7 +92,7 @@ function createPlayKey(
   localTimeMs: number,
   game: SourceGame,
   participants: readonly Participant[],
-  { occurrenceCounts }: Conversion,
+  { occurrenceCounts, getNameKey }: Conversion,
 ): string {
   const results = participants.map(
     ({ player, rank, score, isWinner }) => `${player.key}|${rank}|${score}|${isWinner}`,
@@ -101,14 +103,30 @@ function createPlayKey(
   return `csv:${content}\n${occurrenceNumber}`;
 }
 
-function getDurationMin(group: RowGroup, conversion: Conversion, location: PlayLocation) {
+function getDurationMin(
+  group: RowGroup,
+  conversion: Conversion,
+  location: PlayLocation,
+): number | null {
   const cell = getMatchCell(group, conversion, "duration");
   if (isBlank(cell)) return null;
-  const durationMin = parseDuration(cell, conversion.decimalMark);
+  const durationMin = parseDuration(cell, conversion.mapping.decimalMark);
   if (durationMin === null) {
     conversion.warnings.push(createIssue("invalid_duration", location, cell));
   }
   return durationMin || null;
+}
+
+/** A malformed row skips its whole match, which would have other positions without it. */
+function findMalformedRow({ rows }: RowGroup, table: CsvTable): CellFault<SkipReason> | null {
+  for (const row of rows) {
+    const { cells, lineNumber } = row;
+    if (row === table.truncatedRow) return { reason: "truncated_row", lineNumber, value: null };
+    // An unquoted separator shifts every cell after it into the wrong column.
+    const extraCell = cells.slice(table.headers.length).find(Boolean);
+    if (extraCell) return { reason: "extra_cells", lineNumber, value: extraCell };
+  }
+  return null;
 }
 
 function convertGroup(group: RowGroup, conversion: Conversion): SourcePlay | null {
@@ -126,6 +144,8 @@ function convertGroup(group: RowGroup, conversion: Conversion): SourcePlay | nul
     conversion.skipped.push(createIssue(reason, faultLocation, value));
     return null;
   };
+  const rowFault = findMalformedRow(group, conversion.table);
+  if (rowFault) return skipPlay(rowFault.reason, rowFault.value, rowFault.lineNumber);
   if (identity.date === "") return skipPlay("missing_date");
   if (!time) return skipPlay("invalid_date", `${identity.date} ${identity.time}`.trim());
   if (gameName === "") return skipPlay("missing_game");
@@ -156,9 +176,10 @@ function convertGroup(group: RowGroup, conversion: Conversion): SourcePlay | nul
 /** Plays that share a time keep the file's order. `mapping` must have no `MappingProblem`. */
 export function convertCsv(table: CsvTable, mapping: ColumnMapping): ImportHistory {
   const conversion: Conversion = {
+    table,
     mapping,
     layout: getLayout(table.headers, mapping.roles),
-    decimalMark: mapping.decimalMark,
+    getNameKey: createNameKeyGetter(),
     playersByKey: new Map(),
     gamesByKey: new Map(),
     occurrenceCounts: new Map(),
@@ -167,7 +188,7 @@ export function convertCsv(table: CsvTable, mapping: ColumnMapping): ImportHisto
     ),
     warnings: [],
   };
-  const plays = groupRows(table, conversion.layout, conversion).flatMap(
+  const plays = groupRows(table.rows, conversion).flatMap(
     (group) => convertGroup(group, conversion) ?? [],
   );
   return { plays, skipped: conversion.skipped, warnings: conversion.warnings };

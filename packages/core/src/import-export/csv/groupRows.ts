@@ -1,10 +1,11 @@
 import { createIssue, type IssueLog, type PlayLocation } from "../history";
-import { getNameKey } from "./cells";
+import { parsePosition } from "./cells";
 import { type Columns, getCell, isLongLayout, type Layout } from "./layout";
-import type { CsvRow, CsvTable } from "./table";
+import type { CsvRow } from "./table";
 
 /** The cells that tell one match from another. */
 const IDENTITY_ROLES = ["matchId", "date", "time", "game"] as const;
+const TOTAL_PATTERN = /^((sub|grand )?total(s|es)?|suma?|average|media|promedio):?$/i;
 
 type Identity = Record<(typeof IDENTITY_ROLES)[number], string>;
 
@@ -12,6 +13,11 @@ type Identity = Record<(typeof IDENTITY_ROLES)[number], string>;
 export interface RowGroup {
   identity: Identity;
   rows: [CsvRow, ...CsvRow[]];
+}
+
+export interface GroupingContext extends IssueLog {
+  layout: Layout;
+  getNameKey(cell: string): string;
 }
 
 export function getLineLocation(lineNumber: number): PlayLocation {
@@ -32,30 +38,38 @@ function continuesMatch(identity: Identity, previous: Identity): boolean {
   return IDENTITY_ROLES.every((role) => identity[role] === "" || identity[role] === previous[role]);
 }
 
-export function getPlayerKey(name: string, sourcePlayerId: string): string {
-  return `csv:${getNameKey(name)}#${sourcePlayerId}`;
+export function getPlayerKey(nameKey: string, sourcePlayerId: string): string {
+  return `csv:${nameKey}#${sourcePlayerId}`;
+}
+
+/** The rows that name a player. A row with a player id is never a total, whatever its name. */
+function getPlayerRows(rows: readonly CsvRow[], context: GroupingContext): CsvRow[] {
+  const { layout, skipped } = context;
+  return rows.filter((row) => {
+    const name = getCell(row, layout.columns.player ?? layout.columns.finisher);
+    const isTotal = TOTAL_PATTERN.test(name) && getCell(row, layout.columns.playerId) === "";
+    if (name !== "" && !isTotal) return true;
+    const reason = isTotal ? "total_row" : "missing_player";
+    skipped.push(createIssue(reason, getLineLocation(row.lineNumber)));
+    return false;
+  });
 }
 
 /** Without a match id, a player's second row for one date and game starts a rematch. */
-function groupLongRows(rows: readonly CsvRow[], columns: Columns, log: IssueLog): RowGroup[] {
+function groupLongRows(rows: readonly CsvRow[], context: GroupingContext): RowGroup[] {
+  const { layout, warnings, getNameKey } = context;
+  const { columns } = layout;
   const groups: RowGroup[] = [];
   const latestByKey = new Map<string, { group: RowGroup; playerKeys: Set<string> }>();
   let previous: { identity: Identity; key: string } | null = null;
-  for (const row of rows) {
-    const name = getCell(row, columns.player ?? columns.finisher);
-    if (name === "") {
-      log.skipped.push(createIssue("missing_player", getLineLocation(row.lineNumber)));
-      continue;
-    }
+  for (const row of getPlayerRows(rows, context)) {
     const identity = getIdentity(row, columns);
     if (!previous || !continuesMatch(identity, previous.identity)) {
       const { matchId, date, time, game } = identity;
-      previous = {
-        identity,
-        key: [matchId, date, time, getNameKey(game)].join("\n"),
-      };
+      previous = { identity, key: [matchId, date, time, getNameKey(game)].join("\n") };
     }
-    const playerKey = getPlayerKey(name, getCell(row, columns.playerId));
+    const name = getCell(row, columns.player ?? columns.finisher);
+    const playerKey = getPlayerKey(getNameKey(name), getCell(row, columns.playerId));
     const latest = latestByKey.get(previous.key);
     const isRematch = previous.identity.matchId === "" && latest?.playerKeys.has(playerKey);
     if (latest && !isRematch) {
@@ -64,7 +78,7 @@ function groupLongRows(rows: readonly CsvRow[], columns: Columns, log: IssueLog)
       continue;
     }
     if (isRematch) {
-      log.warnings.push(createIssue("split_rematch", getLineLocation(row.lineNumber), name));
+      warnings.push(createIssue("split_rematch", getLineLocation(row.lineNumber), name));
     }
     const group: RowGroup = { identity: previous.identity, rows: [row] };
     groups.push(group);
@@ -73,15 +87,23 @@ function groupLongRows(rows: readonly CsvRow[], columns: Columns, log: IssueLog)
   return groups;
 }
 
-export function groupRows(table: CsvTable, layout: Layout, log: IssueLog): RowGroup[] {
-  const rows = table.rows.filter(({ cells, lineNumber }) => {
-    // An unquoted separator shifts every cell after it into the wrong column.
-    const extraCell = cells.slice(table.headers.length).find(Boolean);
-    if (extraCell) {
-      log.skipped.push(createIssue("extra_cells", getLineLocation(lineNumber), extraCell));
-    }
-    return !extraCell;
-  });
-  if (isLongLayout(layout)) return groupLongRows(rows, layout.columns, log);
-  return rows.map((row) => ({ identity: getIdentity(row, layout.columns), rows: [row] }));
+/** Positions 1, 2, 1, 2 with no match id or team may be a tie, or two tables playing one game. */
+function findRestartedRow({ identity, rows }: RowGroup, columns: Columns): CsvRow | undefined {
+  if (identity.matchId !== "" || getCell(rows[0], columns.team) !== "") return undefined;
+  const positions = rows.map((row) => parsePosition(getCell(row, columns.position)));
+  if (positions[0] !== 1) return undefined;
+  return rows.find((_, index) => index > 0 && positions[index] === 1 && positions[index - 1] !== 1);
+}
+
+export function groupRows(rows: readonly CsvRow[], context: GroupingContext): RowGroup[] {
+  const { layout, warnings } = context;
+  if (!isLongLayout(layout)) {
+    return rows.map((row) => ({ identity: getIdentity(row, layout.columns), rows: [row] }));
+  }
+  const groups = groupLongRows(rows, context);
+  for (const group of groups) {
+    const row = findRestartedRow(group, layout.columns);
+    if (row) warnings.push(createIssue("restarted_positions", getLineLocation(row.lineNumber)));
+  }
+  return groups;
 }

@@ -1,4 +1,9 @@
-import { type ColumnRole, getHeaderNumber } from "./headers";
+import {
+  type ColumnRole,
+  getFinisherPosition,
+  getHeaderNumber,
+  getHeaderPlayerName,
+} from "./headers";
 import type { CsvRow } from "./table";
 
 /** Column indexes by role. */
@@ -7,7 +12,7 @@ export type Columns = Partial<Record<ColumnRole, number>>;
 /** The columns that describe one participant within a row. */
 export interface ParticipantSlot {
   columns: Columns;
-  /** The header, when the column belongs to one player. */
+  /** From the header, when the column belongs to one player. */
   playerName: string | null;
   /** The position that a `finisher` column stands for. */
   position: number | null;
@@ -68,7 +73,11 @@ function getNameSlots(
       const isRowWinner = role === "winner" && roleColumns.size === 1 && nameColumns.size > 1;
       if (!isRowWinner) columns[role] = roleColumns.get(groupNumber);
     }
-    return { columns, playerName: null, position: nameRole === "finisher" ? groupNumber : null };
+    const position =
+      nameRole === "finisher"
+        ? (getFinisherPosition(headers[nameIndex] ?? "") ?? groupNumber)
+        : null;
+    return { columns, playerName: null, position };
   });
 }
 
@@ -79,7 +88,7 @@ function getPlayerColumnSlots(
   return roles.flatMap((role, index) => {
     if (role !== "playerScore" && role !== "playerPosition") return [];
     const columns = role === "playerScore" ? { score: index } : { position: index };
-    return [{ columns, playerName: headers[index] ?? "", position: null }];
+    return [{ columns, playerName: getHeaderPlayerName(headers[index] ?? ""), position: null }];
   });
 }
 

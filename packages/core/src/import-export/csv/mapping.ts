@@ -6,19 +6,12 @@ import {
   type DecimalMarkEvidence,
   detectDecimalMark,
   getNameKey,
-  isBlank,
-  parseNumber,
-  parsePosition,
+  isZero,
 } from "./cells";
-import {
-  type DateOrder,
-  type DateOrderEvidence,
-  detectDateOrder,
-  isWrittenDate,
-  parseTime,
-} from "./dates";
-import { type ColumnRole, getHeaderRole } from "./headers";
-import { type CsvRow, type CsvTable, getColumnCells } from "./table";
+import { type DateOrder, type DateOrderEvidence, detectDateOrder } from "./dates";
+import type { ColumnRole } from "./headers";
+import { proposeRoles } from "./proposeRoles";
+import { type CsvTable, getColumnCells } from "./table";
 
 export interface ColumnMapping {
   /** One role for each header. */
@@ -28,6 +21,8 @@ export interface ColumnMapping {
   /** Null while the file's dates could be either and the user has not said. */
   dateOrder: DateOrder | null;
   decimalMark: DecimalMark;
+  /** Whether a 0 in a `playerScore` column means that the player did not play. */
+  isZeroAbsent: boolean;
   /** The games in which the lowest score wins, as keys of `getScoreRankedGames`. */
   lowestScoreGames: readonly string[];
 }
@@ -35,77 +30,13 @@ export interface ColumnMapping {
 export type MappingProblem =
   "missing_date" | "missing_players" | "missing_result" | "missing_game" | "missing_date_order";
 
-const SAMPLE_ROW_COUNT = 200;
 const NAME_ROLES: readonly ColumnRole[] = ["player", "finisher"];
 const PLAYER_COLUMN_ROLES: readonly ColumnRole[] = ["playerScore", "playerPosition"];
 const ORDER_ROLES: readonly ColumnRole[] = ["position", "playerPosition", "finisher"];
 const SCORE_ROLES: readonly ColumnRole[] = ["score", "playerScore"];
 
-function hasRole(
-  roles: readonly (ColumnRole | null)[],
-  candidates: readonly ColumnRole[],
-): boolean {
+function hasRole(roles: readonly ColumnRole[], candidates: readonly ColumnRole[]): boolean {
   return candidates.some((role) => roles.includes(role));
-}
-
-function isMostly(cells: readonly string[], predicate: (cell: string) => boolean): boolean {
-  return cells.filter(predicate).length * 2 > cells.length;
-}
-
-function isNumber(cell: string): boolean {
-  return (parseNumber(cell, ".") ?? parseNumber(cell, ",") ?? parsePosition(cell)) !== null;
-}
-
-/** "Place" may be a venue, "Time" a duration, "Game" a counter and "Player 1" a name over scores. */
-function checkRoleAgainstCells(role: ColumnRole | null, cells: string[]): ColumnRole | null {
-  if (cells.length === 0) return role;
-  if (role === null) return isMostly(cells, isWrittenDate) ? "date" : null;
-  if (role === "position" && !cells.some((cell) => parsePosition(cell) !== null)) return "ignored";
-  if (role === "time" && !cells.some(parseTime)) return "duration";
-  if (role === "player" && cells.every(isNumber)) return null;
-  if (role === "finisher" && cells.every(isNumber)) return null;
-  return role;
-}
-
-/** Every row ranks its players from 1, or from an averaged tie, to at most their number. */
-function holdsPositions(rows: readonly CsvRow[], columnIndexes: readonly number[]): boolean {
-  return isMostly(
-    rows.map(({ cells }) => {
-      const values = columnIndexes.map((index) => cells[index] ?? "").filter((c) => !isBlank(c));
-      const positions = values.map((cell) => parsePosition(cell) ?? 0);
-      const bestPosition = Math.min(...positions);
-      const isRanking = bestPosition >= 1 && bestPosition < 2;
-      return isRanking && Math.max(...positions) <= positions.length ? "ranking" : "";
-    }),
-    Boolean,
-  );
-}
-
-function proposeRoles({ headers, rows }: CsvTable): ColumnRole[] {
-  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
-  const getSample = (index: number) => getColumnCells(sampleRows, index).filter((c) => !isBlank(c));
-  const roles = headers.map((header, index) =>
-    checkRoleAgainstCells(getHeaderRole(header), getSample(index)),
-  );
-  const namedDateIndex = headers.findIndex((header) => getHeaderRole(header) === "date");
-  const dateIndex = namedDateIndex === -1 ? roles.indexOf("date") : namedDateIndex;
-
-  // With no column of names, the unknown headers above numbers are the players' names.
-  const playerIndexes = hasRole(roles, NAME_ROLES)
-    ? []
-    : [...roles.keys()].filter((index) => {
-        const cells = getColumnCells(rows, index).filter((cell) => !isBlank(cell));
-        const isNumeric = isMostly(cells.slice(0, SAMPLE_ROW_COUNT), isNumber);
-        return roles[index] === null && headers[index] !== "" && isNumeric;
-      });
-  const playerRole = holdsPositions(sampleRows, playerIndexes) ? "playerPosition" : "playerScore";
-
-  return roles.map((role, index) => {
-    if (playerIndexes.includes(index)) return playerRole;
-    if (role === "date" && index !== dateIndex) return "ignored";
-    if (role === "winner" && roles.includes("finisher")) return "finisher";
-    return role ?? "ignored";
-  });
 }
 
 function getRoleCells(
@@ -134,6 +65,11 @@ export function getDecimalMarkEvidence(
   return detectDecimalMark(getRoleCells(table, roles, SCORE_ROLES), defaultMark);
 }
 
+/** A 0 in a player's own column may be a score or an absence, and only the user knows which. */
+export function hasAmbiguousZero(table: CsvTable, roles: readonly ColumnRole[]): boolean {
+  return getRoleCells(table, roles, ["playerScore"]).some(isZero);
+}
+
 /** `games` are the league's, which already know whether their lowest score wins. */
 export function proposeColumnMapping(table: CsvTable, games: readonly Game[] = []): ColumnMapping {
   const roles = proposeRoles(table);
@@ -142,6 +78,7 @@ export function proposeColumnMapping(table: CsvTable, games: readonly Game[] = [
     gameName: "",
     dateOrder: getDateOrderEvidence(table, roles).order,
     decimalMark: getDecimalMarkEvidence(table, roles).decimalMark,
+    isZeroAbsent: false,
     lowestScoreGames: games
       .filter((game) => game.isLowestScoreBest)
       .map(({ name }) => getNameKey(name)),
@@ -156,7 +93,7 @@ export function setColumnRole(
   role: ColumnRole,
 ): ColumnMapping {
   const roles = mapping.roles.map((current, index) => (index === columnIndex ? role : current));
-  const changedRoles = [role, mapping.roles[columnIndex] ?? null];
+  const changedRoles = [role, mapping.roles[columnIndex] ?? "ignored"];
   const result = { ...mapping, roles };
   if (changedRoles.includes("date")) result.dateOrder = getDateOrderEvidence(table, roles).order;
   if (hasRole(changedRoles, SCORE_ROLES)) {

@@ -2,16 +2,10 @@ import { MAX_PARTICIPANT_COUNT } from "../../limits";
 import type { SkipReason, SourcePlayer } from "../history";
 import type { Participant } from "../outcome";
 import { cleanName } from "../text";
-import {
-  type DecimalMark,
-  getNameKey,
-  isBlank,
-  parseFlag,
-  parseNumber,
-  parsePosition,
-} from "./cells";
-import { getPlayerKey, type RowGroup } from "./groupRows";
-import { getCell, isLongLayout, type Layout, type ParticipantSlot } from "./layout";
+import { isAbsent, isBlank, isZero, parseFlag, parseNumber, parsePosition } from "./cells";
+import { getPlayerKey, type GroupingContext, type RowGroup } from "./groupRows";
+import { getCell, isLongLayout, type ParticipantSlot } from "./layout";
+import type { ColumnMapping } from "./mapping";
 import type { CsvRow } from "./table";
 
 const WINNER_SEPARATOR_PATTERN = /[,;/&+]| (?:and|y|e) /i;
@@ -23,11 +17,17 @@ export interface CellFault<Reason> {
   value: string | null;
 }
 
-export interface ParticipantContext {
-  layout: Layout;
-  decimalMark: DecimalMark;
+export interface ParticipantContext extends GroupingContext {
+  mapping: ColumnMapping;
   /** Filled as the rows are read. */
   playersByKey: Map<string, SourcePlayer>;
+}
+
+interface WinnerCell {
+  lineNumber: number;
+  cell: string;
+  /** Absent when the cell belongs to the whole row. */
+  participant?: Participant;
 }
 
 interface ParticipantList {
@@ -37,13 +37,26 @@ interface ParticipantList {
   invalidScores: CellFault<"invalid_score">[];
 }
 
-function getPlayer(row: CsvRow, slot: ParticipantSlot, context: ParticipantContext) {
-  const { columns, playerName } = slot;
-  const presenceCell = getCell(row, columns.player ?? columns.score ?? columns.position);
-  // In a row for a whole match, a blank cell stands for someone who did not play.
-  if (!isLongLayout(context.layout) && isBlank(presenceCell)) return null;
-  const name = playerName ?? presenceCell;
-  const key = getPlayerKey(name, getCell(row, columns.playerId));
+/** In a row for a whole match, a slot may stand for someone who did not play. */
+function isSlotUnused(
+  row: CsvRow,
+  { columns }: ParticipantSlot,
+  { layout, mapping }: ParticipantContext,
+): boolean {
+  if (isLongLayout(layout)) return false;
+  if (columns.player !== undefined) return isBlank(getCell(row, columns.player));
+  const cell = getCell(row, columns.score ?? columns.position);
+  const isZeroAbsent = mapping.isZeroAbsent || columns.position !== undefined;
+  return isAbsent(cell) || (isZeroAbsent && isZero(cell));
+}
+
+function getPlayer(
+  row: CsvRow,
+  { columns, playerName }: ParticipantSlot,
+  context: ParticipantContext,
+): SourcePlayer {
+  const name = playerName ?? getCell(row, columns.player);
+  const key = getPlayerKey(context.getNameKey(name), getCell(row, columns.playerId));
   const player = context.playersByKey.get(key) ?? {
     key,
     name: cleanName(name),
@@ -55,7 +68,11 @@ function getPlayer(row: CsvRow, slot: ParticipantSlot, context: ParticipantConte
 }
 
 /** The participants that `cell` names, or null when it names someone else. */
-function findNamedWinners(cell: string, participants: readonly Participant[]) {
+function findNamedWinners(
+  cell: string,
+  participants: readonly Participant[],
+  { getNameKey }: ParticipantContext,
+): Participant[] | null {
   const findByName = (name: string) =>
     participants.find(({ player }) => getNameKey(player.name) === getNameKey(name));
   const winner = findByName(cell);
@@ -65,13 +82,20 @@ function findNamedWinners(cell: string, participants: readonly Participant[]) {
 }
 
 /** A winner cell is a flag for its own player, or the names of the winners. */
-function markWinners(list: ParticipantList, row: CsvRow, cell: string, owner?: Participant): void {
+function markWinners(
+  list: ParticipantList,
+  { lineNumber, cell, participant }: WinnerCell,
+  context: ParticipantContext,
+): void {
   if (isBlank(cell) || DRAW_PATTERN.test(cell)) return;
-  const flag = owner ? parseFlag(cell) : null;
-  const winners = flag === null ? findNamedWinners(cell, list.participants) : flag ? [owner] : [];
-  if (!winners)
-    list.fault ??= { reason: "unknown_winner", lineNumber: row.lineNumber, value: cell };
-  for (const winner of winners ?? []) if (winner) winner.isWinner = true;
+  const flag = parseFlag(cell);
+  if (participant && flag !== null) {
+    participant.isWinner ||= flag;
+    return;
+  }
+  const winners = findNamedWinners(cell, list.participants, context);
+  if (!winners) list.fault ??= { reason: "unknown_winner", lineNumber, value: cell };
+  for (const winner of winners ?? []) winner.isWinner = true;
 }
 
 /** Players left unranked share the next position. */
@@ -84,35 +108,35 @@ function rankUnranked(participants: Participant[]): void {
 export function readParticipants({ rows }: RowGroup, context: ParticipantContext): ParticipantList {
   const { slots, columns: matchColumns } = context.layout;
   const list: ParticipantList = { participants: [], fault: null, invalidScores: [] };
-  const winnerCells: { row: CsvRow; cell: string; owner?: Participant }[] = [];
+  const winnerCells: WinnerCell[] = [];
   for (const row of rows) {
     const { lineNumber } = row;
     for (const slot of slots) {
+      if (isSlotUnused(row, slot, context)) continue;
       const player = getPlayer(row, slot, context);
-      if (!player) continue;
       const positionCell = getCell(row, slot.columns.position);
       const scoreCell = getCell(row, slot.columns.score);
       const teamCell = getCell(row, slot.columns.team);
       const rank = isBlank(positionCell) ? slot.position : parsePosition(positionCell);
-      const score = isBlank(scoreCell) ? null : parseNumber(scoreCell, context.decimalMark);
+      const score = isBlank(scoreCell) ? null : parseNumber(scoreCell, context.mapping.decimalMark);
       if (rank === null && !isBlank(positionCell)) {
         list.fault ??= { reason: "invalid_position", lineNumber, value: positionCell };
       }
       if (score === null && !isBlank(scoreCell)) {
         list.invalidScores.push({ reason: "invalid_score", lineNumber, value: scoreCell });
       }
-      const team = teamCell === "" ? null : getNameKey(teamCell);
-      const owner = { player, isWinner: false, rank: rank || null, score, team };
-      list.participants.push(owner);
-      winnerCells.push({ row, cell: getCell(row, slot.columns.winner), owner });
+      const team = teamCell === "" ? null : context.getNameKey(teamCell);
+      const participant = { player, isWinner: false, rank: rank || null, score, team };
+      list.participants.push(participant);
+      winnerCells.push({ lineNumber, cell: getCell(row, slot.columns.winner), participant });
     }
     if (slots.every(({ columns }) => columns.winner === undefined)) {
-      winnerCells.push({ row, cell: getCell(row, matchColumns.winner) });
+      winnerCells.push({ lineNumber, cell: getCell(row, matchColumns.winner) });
     }
   }
   // Such a match is skipped, and looking up its winners by name would take quadratic time.
   if (list.participants.length > MAX_PARTICIPANT_COUNT) return list;
-  for (const { row, cell, owner } of winnerCells) markWinners(list, row, cell, owner);
+  for (const winnerCell of winnerCells) markWinners(list, winnerCell, context);
   rankUnranked(list.participants);
   return list;
 }

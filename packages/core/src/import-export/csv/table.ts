@@ -18,6 +18,8 @@ export interface CsvTable {
   rows: CsvRow[];
   /** Lines that were left out because a quote in them is never closed. */
   misquotedLineNumbers: number[];
+  /** The last row, when the file ends in the middle of it. */
+  truncatedRow: CsvRow | null;
 }
 
 export const MAX_COLUMN_COUNT = 250;
@@ -35,7 +37,12 @@ function countLineBreaks(text: string, startIndex: number, endIndex: number): nu
 }
 
 /** Parses up to the first misquoted row, and returns where that row starts, or null at the end. */
-function appendRows(text: string, delimiter: string, lineNumber: number, rows: CsvRow[]) {
+function appendRows(
+  text: string,
+  delimiter: string,
+  lineNumber: number,
+  rows: CsvRow[],
+): { index: number; lineNumber: number } | null {
   let rowStart = { index: 0, lineNumber };
   let isMisquoted = false;
   Papa.parse<string[]>(text, {
@@ -56,7 +63,10 @@ function appendRows(text: string, delimiter: string, lineNumber: number, rows: C
 }
 
 /** A stray quote would swallow the rows after it, so parsing resumes on the next line. */
-function parseRows(text: string, delimiter: string) {
+function parseRows(
+  text: string,
+  delimiter: string,
+): Pick<CsvTable, "rows" | "misquotedLineNumbers"> {
   const rows: CsvRow[] = [];
   const misquotedLineNumbers: number[] = [];
   let remainingText = text;
@@ -82,9 +92,9 @@ function getHeaderScore({ cells }: CsvRow): number {
 
 /** A title above the header defeats delimiter guessing, so both are chosen together. */
 function findHeader(text: string): { delimiter: string; row: CsvRow } {
-  const opening = text.slice(0, HEADER_SEARCH_LENGTH);
+  const prefix = text.slice(0, HEADER_SEARCH_LENGTH);
   const [best] = DELIMITERS.flatMap((delimiter) =>
-    parseRows(opening, delimiter)
+    parseRows(prefix, delimiter)
       .rows.slice(0, HEADER_SEARCH_ROW_COUNT)
       .map((row) => ({ delimiter, row, score: getHeaderScore(row) })),
   ).sort((left, right) => right.score - left.score);
@@ -111,6 +121,31 @@ function getHeaders(headerRow: CsvRow, dataRows: readonly CsvRow[]): string[] {
   return headers;
 }
 
+/** Under a second header with other columns, cells would be credited to the wrong players. */
+function checkSingleHeader(headerRow: CsvRow, dataRows: readonly CsvRow[]): void {
+  const dateIndex = headerRow.cells.findIndex((header) => getHeaderRole(header) === "date");
+  if (dateIndex === -1) return;
+  const otherHeaderRow = dataRows.find(
+    ({ cells }) =>
+      cells[dateIndex] === headerRow.cells[dateIndex] &&
+      cells.some((cell, index) => cell !== (headerRow.cells[index] ?? "")),
+  );
+  if (!otherHeaderRow) return;
+  const location = String(otherHeaderRow.lineNumber);
+  throw new ImportError("second_header", `line ${location} is a different header row`, location);
+}
+
+/** A last row with no line end is truncated when it is the only one short of the header's cells. */
+function findTruncatedRow(
+  text: string,
+  headerRow: CsvRow,
+  dataRows: readonly CsvRow[],
+): CsvRow | null {
+  if (text.endsWith("\n") || dataRows.length < 2) return null;
+  const shortRow = dataRows.find(({ cells }) => cells.length < headerRow.cells.length);
+  return shortRow && shortRow === dataRows.at(-1) ? shortRow : null;
+}
+
 export function parseCsvTable(sourceText: string): CsvTable {
   const text = sourceText.replace(/\r\n?/g, "\n").replaceAll("\0", "");
   const { delimiter, row: headerRow } = findHeader(text);
@@ -123,11 +158,13 @@ export function parseCsvTable(sourceText: string): CsvTable {
   const isBelowHeader = (lineNumber: number) => lineNumber > headerRow.lineNumber;
   const dataRows = rows.filter(({ lineNumber }) => isBelowHeader(lineNumber));
   if (dataRows.length === 0) throw new ImportError("no_plays", "file has no rows below its header");
+  checkSingleHeader(headerRow, dataRows);
   return {
     delimiter,
     headers: getHeaders(headerRow, dataRows),
     rows: dataRows,
     misquotedLineNumbers: misquotedLineNumbers.filter(isBelowHeader),
+    truncatedRow: findTruncatedRow(text, headerRow, dataRows),
   };
 }
 

@@ -26,7 +26,7 @@ export interface ImportClock {
   getUtcOffsetMin(localTimeMs: number): number;
 }
 
-export interface TimedPlay {
+interface TimedPlay {
   play: SourcePlay;
   playedAtMs: number;
   createdAtMs: number;
@@ -144,22 +144,23 @@ export function previewImport(
   clock: ImportClock,
 ): ImportPreview {
   const findMatch = createMatchFinder(records);
-  const standingImportIds = new Set(getEarlierImports(records).map(({ importId }) => importId));
+  const activeImportIds = new Set(getEarlierImports(records).map(({ importId }) => importId));
   const isUndone = ({ importId, deletedAt }: Match) =>
-    deletedAt !== null && importId !== null && !standingImportIds.has(importId);
+    deletedAt !== null && importId !== null && !activeImportIds.has(importId);
 
   const newPlays: NewPlay[] = [];
   const existingMatches: Match[] = [];
   const skipped = [...history.skipped];
-  for (const { play, playedAtMs, createdAtMs, utcOffsetMin } of getTimedPlays(
-    history.plays,
-    clock,
-  )) {
+  const timedPlays = getTimedPlays(history.plays, clock);
+  for (const { play, playedAtMs, createdAtMs, utcOffsetMin } of timedPlays) {
     const match = findMatch(play) ?? null;
-    if (match && !isUndone(match)) existingMatches.push(match);
-    else if (playedAtMs > clock.nowMs)
+    if (match && !isUndone(match)) {
+      existingMatches.push(match);
+    } else if (playedAtMs > clock.nowMs) {
       skipped.push(createIssue("future_date", getPlayLocation(play)));
-    else newPlays.push({ play, playedAtMs, createdAtMs, utcOffsetMin, undoneMatch: match });
+    } else {
+      newPlays.push({ play, playedAtMs, createdAtMs, utcOffsetMin, undoneMatch: match });
+    }
   }
 
   const plays = newPlays.map(({ play }) => play);
