@@ -53,6 +53,19 @@ describe("a draft", () => {
 });
 
 describe("the live table", () => {
+  test("shows players beyond the twentieth on request", async () => {
+    const matches = Array.from({ length: 21 }, (_, index) => ({
+      order: ["Marta", `Guest ${index}`],
+      round: 1,
+    }));
+    const { user } = await renderDetail({ matches });
+    expect(getStandingLabels()).toHaveLength(20);
+
+    await user.press(screen.getAllByRole("button", { name: "Show more" })[0]);
+
+    expect(getStandingLabels()).toHaveLength(22);
+  });
+
   test("shows points and round wins", async () => {
     await renderDetail({ matches: [FIRST_MATCH] });
 

@@ -7,7 +7,9 @@ import {
   buildMatchSave,
   buildResults,
 } from "../../dev/demo/changeBuilders";
-import { renderApp } from "../support/renderApp";
+import { renderApp, TEST_SESSION } from "../support/renderApp";
+import { renderDevice } from "../sync/renderDevice";
+import { createLocalLeague } from "../sync/testDevice";
 
 const creation = buildLeagueCreate({ name: "Friday Crew" });
 const tom = buildGuestSave(creation.leagueId, { name: "Tom" });
@@ -69,4 +71,14 @@ test("a link to an unknown league explains itself", async () => {
   await renderApp({ account: "local", url: `/league/${creation.leagueId}/members` });
 
   expect(screen.getByText("This league is not on this phone")).toBeOnTheScreen();
+});
+
+test("the offer to move a local-only league replaces the empty list", async () => {
+  const { device } = createLocalLeague();
+  await device.manager.signIn(TEST_SESSION);
+
+  await renderDevice(device, "/leagues");
+
+  expect(screen.getByRole("button", { name: "Move into my account" })).toBeOnTheScreen();
+  expect(screen.queryByText(/Create your first league|have not arrived yet/)).toBeNull();
 });

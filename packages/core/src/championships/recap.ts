@@ -1,7 +1,7 @@
 import type { RoundResult } from "./roundResults";
 import type { MatchOutcome, PlayerResult } from "../ratings/types";
 
-export interface Upset {
+interface Upset {
   winner: PlayerResult;
   opponentId: string;
   /** How far the winner's rating was below the opponent's before the match. */

@@ -7,7 +7,7 @@ export interface ChampionshipRound {
   round: Round;
 }
 
-export type RoundRefusalCode = Extract<
+type RoundRefusalCode = Extract<
   ErrorCode,
   | "unknown_reference"
   | "season_finished"

@@ -12,7 +12,7 @@ export interface RoundScore {
   isCounted: boolean;
 }
 
-export type Tiebreak = "roundWins" | "rating";
+type Tiebreak = "roundWins" | "rating";
 
 export interface ChampionshipStanding extends FinalStanding {
   /** In round order; null where the player has no rated match. */

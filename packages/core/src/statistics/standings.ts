@@ -9,7 +9,7 @@ import type { LeagueReplay, PlayerResult, RatingHistory } from "../ratings/types
 // A duration and not a calendar day, because a game night can run past midnight.
 const GAME_NIGHT_DURATION_MS = 12 * 60 * 60 * 1000;
 
-export interface StandingsFilter {
+interface StandingsFilter {
   /** Rates the matches of this game alone, and lists only those who have played it. */
   gameId?: string | null;
   /** An instant. Limits the counts and `ratingChange`; ratings and ranks stay the current ones. */

@@ -8,7 +8,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { type LeagueView, useAccount, useLeagues, useSyncStatus } from "@/sync";
+import { type LeagueView, useAccount, useLeagues, useLocalLeagueName, useSyncStatus } from "@/sync";
 import { getSpace } from "@/theme";
 import { Button } from "@/ui/Button";
 import { ButtonRow } from "@/ui/ButtonRow";
@@ -36,6 +36,8 @@ export function LeagueListScreen(): ReactElement {
   const leagues = [...useLeagues()].sort((first, second) =>
     compareStrings(getLastActivity(second), getLastActivity(first)),
   );
+  const localLeagueName = useLocalLeagueName();
+  const hasOffer = localLeagueName !== null;
   const isLocalLimitReached = useIsLocalLimitReached();
 
   const footer = !isLocalLimitReached && (
@@ -48,6 +50,7 @@ export function LeagueListScreen(): ReactElement {
         />
       )}
       <Button
+        variant={hasOffer ? "secondary" : "primary"}
         icon={Plus}
         label={t("leagues.list.create")}
         onPress={() => router.push("/create-league")}
@@ -60,17 +63,16 @@ export function LeagueListScreen(): ReactElement {
       <Column style={styles.heading}>
         <Heading title={t("leagues.list.title")} accessory={<SyncIndicator />} />
       </Column>
-      <LocalLeagueOffer />
-      {leagues.length === 0 ? (
-        <EmptyLeagueList isLocal={isLocal} />
-      ) : (
+      {hasOffer && <LocalLeagueOffer name={localLeagueName} />}
+      {leagues.length === 0 && !hasOffer && <EmptyLeagueList isLocal={isLocal} />}
+      {leagues.length > 0 && (
         <Column gap={4}>
           {leagues.map((league, index) => (
             <PlayerDirectoryProvider
               key={league.records.league.id}
               players={league.records.players}
             >
-              <LeagueCard league={league} isFramed={index === 0} />
+              <LeagueCard league={league} isFramed={index === 0 && !hasOffer} />
             </PlayerDirectoryProvider>
           ))}
         </Column>

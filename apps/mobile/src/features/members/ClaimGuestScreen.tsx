@@ -47,7 +47,7 @@ export function ClaimGuestScreen(): ReactElement {
     <Screen
       header={<TopBar backLabel={name} onBack={openLeague} />}
       footer={footer}
-      isScrollable={false}
+      isScrollable={guests.length === 0}
     >
       {guests.length === 0 ? (
         <EmptyState

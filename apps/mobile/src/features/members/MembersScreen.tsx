@@ -19,6 +19,7 @@ import { AddGuestSheet } from "./AddGuestSheet";
 import { PlayerActions } from "./PlayerActions";
 import { PlayerAvatar } from "./PlayerAvatar";
 import { usePlayerDirectory } from "./playerDirectory";
+import { isGuest } from "./playerKinds";
 import { PlayerRow } from "./PlayerRow";
 import { useSortedPlayers } from "./useSortedPlayers";
 import { useCanManage } from "../league-home/leagueAccess";
@@ -34,6 +35,12 @@ function getSectionName(player: Player): SectionName {
   if (player.mergedIntoId !== null) return "merged";
   if (player.archivedAt !== null) return "archived";
   return isActiveMember(player) ? "member" : "guest";
+}
+
+/** A member who has left, or whose account was deleted, has only a profile. */
+function hasOwnerActions(player: Player): boolean {
+  if (player.isFormerMember) return false;
+  return isGuest(player) || isActiveMember(player) || player.mergedIntoId !== null;
 }
 
 function buildListItems(players: Player[]): MemberListItem[] {
@@ -63,7 +70,7 @@ export function MembersScreen(): ReactElement {
       );
     }
     const { id: resolvedId, name: resolvedName } = getPlayer(item.id);
-    const hasActions = canManage && item.id !== currentPlayer?.id && !item.isFormerMember;
+    const hasActions = canManage && item.id !== currentPlayer?.id && hasOwnerActions(item);
     const trailing = (
       <Icon icon={hasActions ? Ellipsis : ChevronRight} size={18} color="textMuted" />
     );

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { getIdentityColor } from "@/theme";
 
 /** How a player is shown. */
-export interface PlayerIdentity {
+interface PlayerIdentity {
   id: string;
   name: string;
   color: string;
@@ -15,7 +15,7 @@ export interface PlayerIdentity {
 }
 
 /** Takes any player id of the league. A merged id gives the player that it was merged into. */
-export type GetPlayer = (playerId: string) => PlayerIdentity;
+type GetPlayer = (playerId: string) => PlayerIdentity;
 
 function createPlayerDirectory(players: readonly Player[], t: TFunction): GetPlayer {
   const mergedIds = getMergedIds(players);

@@ -146,5 +146,5 @@ function getDateLabels(
       index,
       text: formatDay(day, isLongSpan ? "month" : "short", isLongSpan),
     }))
-    .filter(({ text }, position, labels) => text !== labels[position - 1]?.text);
+    .filter(({ text }, labelIndex, labels) => text !== labels[labelIndex - 1]?.text);
 }

@@ -10,7 +10,7 @@ import { Column, Row } from "@/ui/Layout";
 import { Podium } from "@/ui/Podium";
 import { Text } from "@/ui/Text";
 
-export interface CardRow {
+interface CardRow {
   playerId: string;
   /** Null where the players are not ranked, as in a cooperative match. */
   rank: number | null;

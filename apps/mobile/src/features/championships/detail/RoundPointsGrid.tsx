@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
 import { usePlayerDirectory } from "@/features/members/playerDirectory";
+import { usePagedItems } from "@/features/players/usePagedItems";
 import { formatRoman } from "@/i18n/format";
 import { createThemedStyles, getSpace } from "@/theme";
 import { Column, Row } from "@/ui/Layout";
@@ -18,7 +19,8 @@ export function RoundPointsGrid({ table }: { table: ChampionshipTable }): ReactE
   const { t } = useTranslation();
   const styles = useStyles();
   const getPlayer = usePlayerDirectory();
-  const { standings, rounds } = table;
+  const { rounds } = table;
+  const { visibleItems: standings, showMoreButton } = usePagedItems(table.standings);
   if (standings.length === 0) return null;
   const hasDroppedRound = standings.some(({ roundScores }) =>
     roundScores.some((score) => score?.isCounted === false),
@@ -74,6 +76,7 @@ export function RoundPointsGrid({ table }: { table: ChampionshipTable }): ReactE
           ))}
         </ScrollView>
       </Row>
+      {showMoreButton}
       <Text variant="caption" color="textMuted" style={styles.legend}>
         {t("championships.grid.legend")}
         {hasDroppedRound && ` ${t("championships.grid.droppedLegend")}`}

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { PlayerAvatar } from "@/features/members/PlayerAvatar";
 import { usePlayerDirectory } from "@/features/members/playerDirectory";
+import { usePagedItems } from "@/features/players/usePagedItems";
 import { useFormatter } from "@/i18n/format";
 import { createThemedStyles, getSpace } from "@/theme";
 import { Icon } from "@/ui/Icon";
@@ -23,6 +24,7 @@ const MAX_FULL_SIZE_NAME_LENGTH = 10;
 export function StandingsTable({ title, standings }: StandingsTableProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { visibleItems: visibleStandings, showMoreButton } = usePagedItems(standings);
   const headingProps = {
     variant: "label",
     color: "textMuted",
@@ -41,10 +43,11 @@ export function StandingsTable({ title, standings }: StandingsTableProps): React
           {t("championships.table.points")}
         </Text>
       </Row>
-      {standings.map((standing, index) => (
+      {visibleStandings.map((standing, index) => (
         <StandingRow key={standing.playerId} standing={standing} hasDivider={index > 0} />
       ))}
-      <TiebreakNotes standings={standings} />
+      {showMoreButton}
+      <TiebreakNotes standings={visibleStandings} />
     </Column>
   );
 }
