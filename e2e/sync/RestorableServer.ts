@@ -1,7 +1,8 @@
-import { type ChildProcess, execFileSync, spawn } from "node:child_process";
+import { type ChildProcess, execFile, spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdirSync } from "node:fs";
 import path from "node:path";
+import { promisify } from "node:util";
 
 import { expect } from "@playwright/test";
 
@@ -9,6 +10,9 @@ import { API_PORT, getDatabaseUrl, ROOT_DIRECTORY, RUN_DIRECTORY } from "../supp
 
 const PORT = API_PORT + 2000;
 const START_TIMEOUT_MS = 90_000;
+
+// A blocked event loop would miss the close of an idle connection, and the next request would fail.
+const runCommand = promisify(execFile);
 
 /** A server and database of their own, since a restore would disturb every other test. */
 export class RestorableServer {
@@ -36,18 +40,18 @@ export class RestorableServer {
     if (this.process?.kill()) await once(this.process, "exit");
   }
 
-  createBackup(): void {
-    execFileSync("pg_dump", ["--format=custom", `--file=${this.backupFile}`, this.databaseUrl]);
+  async createBackup(): Promise<void> {
+    await runCommand("pg_dump", ["--format=custom", `--file=${this.backupFile}`, this.databaseUrl]);
   }
 
-  restoreBackup(): void {
-    execFileSync("pg_restore", [
+  async restoreBackup(): Promise<void> {
+    await runCommand("pg_restore", [
       "--clean",
       "--if-exists",
       "--single-transaction",
       `--dbname=${this.databaseUrl}`,
       this.backupFile,
     ]);
-    execFileSync("poetry", ["run", "palmares", "rotate-epoch"], this.options);
+    await runCommand("poetry", ["run", "palmares", "rotate-epoch"], this.options);
   }
 }

@@ -1,16 +1,22 @@
 import { expect, test } from "@playwright/test";
 
-import { replayLeague } from "@palmares/core";
+import { buildFinishPayload, replayLeague } from "@palmares/core";
 
+import { NodeDevice } from "./NodeDevice";
 import { RestorableServer } from "./RestorableServer";
 import { createSharedLeague, editNote, getRatings, logMatch, syncAll } from "./sharedLeague";
-import { pullLeague } from "../../apps/mobile/dev/demo/apiClient";
+import { joinLeague, pullLeague, signIn } from "../../apps/mobile/dev/demo/apiClient";
 import {
+  buildChampionshipFinish,
+  buildChampionshipSave,
+  buildChampionshipStart,
   buildGameSave,
   buildGuestSave,
   buildLeagueCreate,
   buildResults,
+  buildRoundClose,
 } from "../../apps/mobile/dev/demo/changeBuilders";
+import { createEmail } from "../support/accounts";
 
 const server = new RestorableServer();
 
@@ -24,7 +30,7 @@ test("devices that are ahead of a restored server converge, each sending its own
   const [marta, diego] = [devices[0]!, devices[1]!];
   const backedUpId = logMatch(marta, league);
   await syncAll(devices);
-  server.createBackup();
+  await server.createBackup();
   const guest = buildGuestSave(leagueId, { name: "Tom" });
   const game = buildGameSave(leagueId, { name: "Azul" });
   marta.save(leagueId, [guest, game]);
@@ -38,7 +44,7 @@ test("devices that are ahead of a restored server converge, each sending its own
   const pendingId = logMatch(diego, league, withGuest);
   editNote(diego, leagueId, lostIds[1]!, "Edited while the server was down");
 
-  server.restoreBackup();
+  await server.restoreBackup();
   await syncAll([...devices].reverse());
 
   const stored = await pullLeague(accounts[0]!, leagueId);
@@ -64,10 +70,10 @@ test("a crash at any write while recovering from a restore loses no match", asyn
   const league = await createSharedLeague(server.url, ["Marta", "Diego"]);
   const { leagueId, accounts } = league;
   const device = league.devices[0]!;
-  server.createBackup();
+  await server.createBackup();
   const lostIds = Array.from({ length: 30 }, () => logMatch(device, league));
   await device.sync();
-  server.restoreBackup();
+  await server.restoreBackup();
 
   for (let writeCount = 0; writeCount < 12; writeCount++) {
     device.remainingWriteCount = writeCount;
@@ -83,13 +89,129 @@ test("a crash at any write while recovering from a restore loses no match", asyn
 
 test("a league that the restored server lacks stays on the device, read-only", async () => {
   const device = (await createSharedLeague(server.url, ["Marta"])).devices[0]!;
-  server.createBackup();
+  await server.createBackup();
   const lostLeague = buildLeagueCreate({ name: "Office Lunch" });
   device.save(lostLeague.leagueId, [lostLeague]);
   await device.sync();
 
-  server.restoreBackup();
+  await server.restoreBackup();
   await device.sync();
 
   expect(device.getView(lostLeague.leagueId).readOnlyReason).toBe("unknown");
+});
+
+/** Diego's match, which the backup holds. */
+async function createBackedUpMatch() {
+  const league = await createSharedLeague(server.url, ["Marta", "Diego"]);
+  const [owner, member] = [league.devices[0]!, league.devices[1]!];
+  const matchId = logMatch(member, league);
+  await syncAll([member, owner]);
+  server.createBackup();
+  const readMatch = async () =>
+    (await pullLeague(league.accounts[0]!, league.leagueId)).matches[0]!;
+  return { leagueId: league.leagueId, owner, member, matchId, readMatch };
+}
+
+test("an edit made since the backup is sent again, with no conflict", async () => {
+  const { leagueId, owner, member, matchId, readMatch } = await createBackedUpMatch();
+  editNote(member, leagueId, matchId, "Corrected");
+  await syncAll([member, owner]);
+
+  server.restoreBackup();
+  await syncAll([member, owner]);
+
+  expect(await readMatch()).toMatchObject({ note: "Corrected", hasConflict: false });
+});
+
+test("a deletion made since the backup is sent again", async () => {
+  const { leagueId, member, matchId, readMatch } = await createBackedUpMatch();
+  member.save(leagueId, [{ type: "match.delete", matchId }]);
+  await member.sync();
+
+  server.restoreBackup();
+  await member.sync();
+
+  expect((await readMatch()).deletedAt).toEqual(expect.any(String));
+});
+
+test("recovery does not undo a deletion that was pending during the restore", async () => {
+  const { leagueId, member, matchId, readMatch } = await createBackedUpMatch();
+  for (const note of ["First", "Second", "Third"]) {
+    editNote(member, leagueId, matchId, note);
+    await member.sync();
+  }
+  member.save(leagueId, [{ type: "match.delete", matchId }]);
+
+  server.restoreBackup();
+  await member.sync();
+
+  expect(await readMatch()).toMatchObject({ note: "Third", deletedAt: expect.any(String) });
+});
+
+/** A finished season with a match of each member, all of it lost in a restore. */
+async function createLostSeason() {
+  const league = await createSharedLeague(server.url, ["Marta", "Diego"]);
+  const { leagueId, devices } = league;
+  const [owner, member] = [devices[0]!, devices[1]!];
+  server.createBackup();
+  const cup = buildChampionshipSave(leagueId, { name: "Cup", rounds: [{ name: "Final" }] });
+  const [championshipId, roundId] = [cup.record.id, cup.record.rounds[0]!.id];
+  owner.save(leagueId, [cup, buildChampionshipStart(leagueId, championshipId)]);
+  await syncAll(devices);
+  for (const device of devices) logMatch(device, league, { roundId });
+  await syncAll(devices);
+  owner.save(leagueId, [buildRoundClose(leagueId, { championshipId, roundId })]);
+  const { replay, records } = owner.getView(leagueId);
+  const finish = buildFinishPayload(replay, records.championships[0]!);
+  owner.save(leagueId, [buildChampionshipFinish(leagueId, finish)]);
+  await syncAll(devices);
+  server.restoreBackup();
+  const expectedRecords = {
+    championships: [{ status: "finished", finalStandings: finish.finalStandings }],
+    matches: [{ roundId }, { roundId }],
+  };
+  const readRecords = () => pullLeague(league.accounts[0]!, leagueId);
+  return { owner, member, expectedRecords, readRecords };
+}
+
+test("a lost season returns whole when its owner syncs last", async () => {
+  const { owner, member, expectedRecords, readRecords } = await createLostSeason();
+
+  await member.sync();
+  await owner.sync();
+
+  expect(await readRecords()).toMatchObject(expectedRecords);
+});
+
+test("a lost season returns whole when its owner syncs first and then tries again", async () => {
+  const { owner, member, expectedRecords, readRecords } = await createLostSeason();
+
+  await owner.sync();
+  await member.sync();
+  await owner.session.engine.retry();
+
+  expect(await readRecords()).toMatchObject(expectedRecords);
+});
+
+test("a member whose account was lost signs in, rejoins and sends their matches again", async () => {
+  const league = await createSharedLeague(server.url, ["Marta"]);
+  const { leagueId } = league;
+  const owner = league.accounts[0]!;
+  server.createBackup();
+  const profile = { email: createEmail("Diego"), displayName: "Diego" };
+  const lostAccount = await signIn(server.url, profile);
+  const { playerId } = await joinLeague(lostAccount, { owner, leagueId });
+  const device = await NodeDevice.signIn(server.url, lostAccount);
+  await device.sync();
+  const matchId = logMatch(device, { ...league, playerIds: [...league.playerIds, playerId] });
+  await device.sync();
+  server.restoreBackup();
+
+  const newAccount = await signIn(server.url, profile);
+  await device.manager.signIn(newAccount);
+  await device.sync();
+  await joinLeague(newAccount, { owner, leagueId });
+  await device.sync();
+
+  expect((await pullLeague(owner, leagueId)).matches).toMatchObject([{ id: matchId }]);
 });
