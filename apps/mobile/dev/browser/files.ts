@@ -32,7 +32,6 @@ export async function openBrowserFileStore(): Promise<FileStore> {
   return {
     importFile: (sourceUri, path) => download(sourceUri, {}, path),
     download,
-    exists: (path) => objectUrls.has(path),
     getUri: (path) => objectUrls.get(path) ?? "",
     getBlob,
     remove(path) {

@@ -37,10 +37,10 @@ export interface AppLifecycle {
 export interface FileStore {
   importFile(sourceUri: string, path: string): Promise<void>;
   download(url: string, headers: Record<string, string>, path: string): Promise<void>;
-  exists(path: string): boolean;
   getUri(path: string): string;
   /** The file as a multipart form part. */
   getBlob(path: string): Promise<Blob>;
+  /** Does nothing if the file is missing. */
   remove(path: string): void;
 }
 

@@ -1,8 +1,12 @@
+import type { Photo } from "@palmares/api-schema";
+
 import type { FileStore, KeyValueStorage } from "@/services/types";
 
 import { getKeySuffixes } from "./json";
 
 const KEY_PREFIX = "file/";
+const DOWNLOAD_DIRECTORY = "media/";
+const MAX_DOWNLOAD_COUNT = 500;
 
 export function getPhotoPath(photoId: string): string {
   return `photos/${photoId}.jpg`;
@@ -14,6 +18,7 @@ export function getPhotoPath(photoId: string): string {
  */
 export class AccountFiles {
   private readonly paths: Set<string>;
+  private isErased = false;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -24,7 +29,7 @@ export class AccountFiles {
   }
 
   getDownloadPath(storageKey: string): string {
-    return `media/${this.scope}/${storageKey}`;
+    return `${DOWNLOAD_DIRECTORY}${this.scope}/${storageKey}`;
   }
 
   getPaths(): string[] {
@@ -37,14 +42,48 @@ export class AccountFiles {
 
   /** Call once the file at `path` is complete. */
   add(path: string): void {
-    this.storage.set(KEY_PREFIX + path, "");
-    this.paths.add(path);
+    this.register(path, "");
+  }
+
+  /** Like `add`, and evicts the oldest downloads beyond `MAX_DOWNLOAD_COUNT`. */
+  addDownload(path: string, timeMs: number): void {
+    const others = this.getPaths().filter((other) => other.startsWith(DOWNLOAD_DIRECTORY));
+    if (others.length >= MAX_DOWNLOAD_COUNT) {
+      const newestFirst = others
+        .map((other) => ({ other, timeMs: Number(this.storage.getString(KEY_PREFIX + other)) }))
+        .sort((left, right) => right.timeMs - left.timeMs);
+      for (const { other } of newestFirst.slice(MAX_DOWNLOAD_COUNT - 1)) {
+        if (other !== path) this.remove(other);
+      }
+    }
+    this.register(path, String(timeMs));
   }
 
   remove(path: string): void {
     if (!this.paths.has(path)) return;
-    if (this.files.exists(path)) this.files.remove(path);
+    this.files.remove(path);
     this.storage.remove(KEY_PREFIX + path);
     this.paths.delete(path);
+  }
+
+  /** Removes the picked file and the downloaded one. */
+  removePhoto({ id, storageKey }: Photo): void {
+    this.remove(getPhotoPath(id));
+    if (storageKey !== null) this.remove(this.getDownloadPath(storageKey));
+  }
+
+  /** Removes every file, and any that a copy or download in progress completes later. */
+  erase(): void {
+    this.isErased = true;
+    for (const path of this.getPaths()) this.remove(path);
+  }
+
+  private register(path: string, value: string): void {
+    if (this.isErased) {
+      this.files.remove(path);
+      throw new Error(`Cannot add ${path}: scope ${this.scope} is erased`);
+    }
+    this.storage.set(KEY_PREFIX + path, value);
+    this.paths.add(path);
   }
 }

@@ -48,12 +48,18 @@ export class Outbox {
     this.entries.unshift(this.createEntry(sequence, changes));
   }
 
-  /** Replaces each item with the result of `transform`, and removes those for which it is null. */
-  update(transform: (item: QueuedChange) => QueuedChange | null): void {
+  /** Replaces each key of `replacements` with its value, or removes it if the value is null. */
+  replace(replacements: ReadonlyMap<QueuedChange, QueuedChange | null>): void {
+    let remainingCount = replacements.size;
     for (const entry of this.entries) {
-      const results = entry.items.map(transform);
-      if (results.every((result, index) => result === entry.items[index])) continue;
-      const items = results.filter((result) => result !== null);
+      // A push settles the head of the queue, so it need not visit the rest.
+      if (remainingCount === 0) break;
+      const replacedCount = entry.items.filter((item) => replacements.has(item)).length;
+      if (replacedCount === 0) continue;
+      remainingCount -= replacedCount;
+      const items = entry.items.flatMap((item) =>
+        replacements.has(item) ? (replacements.get(item) ?? []) : item,
+      );
       const key = this.keyPrefix + entry.sequence;
       if (items.length === 0) this.storage.remove(key);
       else writeJson(this.storage, key, items);
@@ -63,8 +69,17 @@ export class Outbox {
     this.entries = this.entries.filter((entry) => entry.items.length > 0);
   }
 
+  remove(items: readonly QueuedChange[]): void {
+    this.replace(new Map(items.map((item) => [item, null])));
+  }
+
+  clearRejections(): void {
+    const rejected = this.getAll().filter((item) => item.rejectionCode);
+    this.replace(new Map(rejected.map((item) => [item, { change: item.change }])));
+  }
+
   clear(): void {
-    this.update(() => null);
+    this.remove(this.getAll());
   }
 
   private createEntry(sequence: number, changes: readonly Change[]): Entry {

@@ -10,7 +10,7 @@ const PAGE_SIZE = 25;
  */
 export class PagedTable<Row extends { id: string }> {
   private rows: Row[] = [];
-  private readonly indexById = new Map<string, number>();
+  private indexById = new Map<string, number>();
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -31,6 +31,17 @@ export class PagedTable<Row extends { id: string }> {
   get(id: string): Row | undefined {
     const index = this.indexById.get(id);
     return index === undefined ? undefined : this.rows[index];
+  }
+
+  /** The row's index in `getAll()`. */
+  getIndex(id: string): number | undefined {
+    return this.indexById.get(id);
+  }
+
+  /** A lookup that later writes do not affect. It copies nothing, since a row keeps its index. */
+  createLookup(): (id: string) => Row | undefined {
+    const { rows, indexById } = this;
+    return (id) => rows[indexById.get(id) ?? rows.length];
   }
 
   /** Inserts or replaces `changedRows`. If a write throws, memory is left as it was. */
@@ -59,6 +70,6 @@ export class PagedTable<Row extends { id: string }> {
       this.storage.remove(this.keyPrefix + pageIndex);
     }
     this.rows = [];
-    this.indexById.clear();
+    this.indexById = new Map();
   }
 }

@@ -5,6 +5,7 @@ import { unwrapResponse } from "@/api/client";
 import type { KeyValueStorage } from "@/services/types";
 import { readJson, writeJson } from "@/storage/json";
 import {
+  addUserId,
   DEVICE_SCOPE,
   getAccountScope,
   LOCAL_SCOPE,
@@ -56,6 +57,7 @@ export class AccountManager {
     // The stored account must never be `signedIn` while the keychain holds another user's token.
     this.expireSession(this.getSession());
     await this.services.tokenStore.write(token);
+    addUserId(openScope(this.services, getAccountScope(user.authId)), user.id);
     this.switchAccount({ status: "signedIn", user });
   };
 
@@ -94,7 +96,7 @@ export class AccountManager {
       throw error;
     }
     engine.close();
-    for (const path of files.getPaths()) files.remove(path);
+    files.erase();
     storage.clearAll();
     this.switchAccount(SIGNED_OUT);
     await this.services.tokenStore.clear();
@@ -135,7 +137,10 @@ export class AccountManager {
     let token: string | null = null;
     const getToken = async (): Promise<string | null> => {
       if (!isSignedIn || token !== null || session !== this.getSession()) return token;
-      token = await this.services.tokenStore.read();
+      const storedToken = await this.services.tokenStore.read();
+      // A sign-in during the read may have stored another user's token.
+      if (session !== this.getSession()) return token;
+      token = storedToken;
       if (token === null) this.expireSession(session);
       return token;
     };

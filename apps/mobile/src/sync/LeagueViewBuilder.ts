@@ -6,7 +6,7 @@ import type { DeviceRecord } from "@/storage/records";
 import type { RecordKey } from "./changes";
 import { OutboxProjection } from "./OutboxProjection";
 import type { Overlay } from "./Overlay";
-import type { DevicePhoto, DeviceRecords, LeagueView } from "./viewTypes";
+import type { DeviceMatch, DevicePhoto, DeviceRecords, LeagueView } from "./viewTypes";
 
 interface ViewContext {
   userId: string;
@@ -24,10 +24,8 @@ function reuseObject<Value extends object>(next: Value, previous: Value | undefi
   return previous && keys.every((key) => next[key] === previous[key]) ? previous : next;
 }
 
-function indexById<Row extends { id: string }>(...lists: (readonly Row[])[]): Map<string, Row> {
-  const rowsById = new Map<string, Row>();
-  for (const rows of lists) for (const row of rows) rowsById.set(row.id, row);
-  return rowsById;
+function indexById<Row extends { id: string }>(rows: readonly Row[]): Map<string, Row> {
+  return new Map(rows.map((row) => [row.id, row]));
 }
 
 /** Builds one league's successive views. Whatever did not change keeps its identity. */
@@ -77,7 +75,7 @@ export class LeagueViewBuilder {
         records.matches === previous?.records.matches &&
         rejectedMatches === previous.rejectedMatches
           ? previous.matchesById
-          : indexById(records.matches, rejectedMatches),
+          : this.createMatchLookup(records.matches, rejectedMatches),
       rejectedMatches,
       currentPlayer: records.players.find(
         (player) => player.userId === userId && isActiveMember(player),
@@ -109,6 +107,22 @@ export class LeagueViewBuilder {
       championships: reuseArray(overlay.getAll("championships"), previous?.championships),
     };
     return reuseObject(records, previous);
+  }
+
+  /** Indexes the unsynced matches alone, so that a save does not index the whole history. */
+  private createMatchLookup(
+    matches: readonly DeviceMatch[],
+    rejectedMatches: readonly DeviceMatch[],
+  ): LeagueView["matchesById"] {
+    const { overlay } = this.projection;
+    const unsyncedById = new Map(overlay.tables.matches as Map<string, DeviceMatch>);
+    for (const match of rejectedMatches) unsyncedById.set(match.id, match);
+    const findConfirmed = this.league.getTable("matches").createLookup();
+    return {
+      get: (id) => unsyncedById.get(id) ?? findConfirmed(id),
+      has: (id) => unsyncedById.has(id) || findConfirmed(id) !== undefined,
+      values: () => indexById(matches.concat(rejectedMatches)).values(),
+    };
   }
 
   private getPhoto(record: DeviceRecord<"photos">): DevicePhoto {

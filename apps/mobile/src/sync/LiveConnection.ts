@@ -4,6 +4,7 @@ import type { Services } from "@/services/types";
 import { Backoff } from "./Backoff";
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
+const KEEPALIVE_INTERVAL_MS = 30_000;
 
 interface LiveConnectionListener {
   /** Also called on connecting, since events were missed while there was no connection. */
@@ -16,6 +17,7 @@ interface LiveConnectionListener {
 /** Keeps the `/events` WebSocket open between `connect` and `disconnect`. */
 export class LiveConnection {
   private socket: WebSocket | null = null;
+  private keepaliveTimer: ReturnType<typeof setInterval> | undefined;
   private readonly backoff: Backoff;
 
   constructor(
@@ -42,11 +44,14 @@ export class LiveConnection {
       const message = JSON.parse(String(event.data)) as { type: string };
       if (message.type === "ready") {
         this.backoff.reset();
+        // A half-open connection closes only once a write to it fails. The server ignores the text.
+        this.keepaliveTimer = setInterval(() => socket.send("{}"), KEEPALIVE_INTERVAL_MS);
         this.listener.onLiveChange(true);
       }
       this.listener.onLeagueChanged();
     };
     socket.onclose = (event) => {
+      clearInterval(this.keepaliveTimer);
       this.socket = null;
       this.listener.onLiveChange(false);
       if (event.code === UNAUTHORIZED_CLOSE_CODE) {
@@ -59,6 +64,7 @@ export class LiveConnection {
   }
 
   disconnect(): void {
+    clearInterval(this.keepaliveTimer);
     this.backoff.reset();
     const { socket } = this;
     if (!socket) return;

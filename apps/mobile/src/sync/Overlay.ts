@@ -56,9 +56,9 @@ export class Overlay {
     const confirmed = this.league.getTable(name);
     const changedById = this.tables[name] as Map<string, DeviceRecord<Name>>;
     if (changedById.size === 0) return confirmed.getAll();
-    const records = confirmed.getAll().map((record) => changedById.get(record.id) ?? record);
+    const records = confirmed.getAll().slice();
     changedById.forEach((record, id) => {
-      if (!confirmed.get(id)) records.push(record);
+      records[confirmed.getIndex(id) ?? records.length] = record;
     });
     return records;
   }

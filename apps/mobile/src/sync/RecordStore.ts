@@ -3,7 +3,6 @@ import { createStore } from "zustand/vanilla";
 import type { KeyValueStorage } from "@/services/types";
 import { type AccountFiles, getPhotoPath } from "@/storage/AccountFiles";
 import { getStoredLeagueIds, LeagueStorage } from "@/storage/LeagueStorage";
-import type { QueuedChange } from "@/storage/Outbox";
 import { type DeviceRecord, TABLE_NAMES } from "@/storage/records";
 
 import type { ChangeInput } from "./changes";
@@ -75,7 +74,7 @@ export class RecordStore {
       (key) => this.builders.get(leagueId)?.getLastChangeId(key) ?? null,
     );
     try {
-      this.removeQueued(league, obsolete);
+      league.outbox.remove(obsolete);
       this.discardDeletedRejections(league, inputs);
       if (this.options.isLocal) this.commitLocally(league);
     } catch {
@@ -86,9 +85,7 @@ export class RecordStore {
 
   /** Queues every rejected change of the league again. */
   retryRejected(leagueId: string): void {
-    this.findLeague(leagueId)?.outbox.update((item) =>
-      item.rejectionCode ? { change: item.change } : item,
-    );
+    this.findLeague(leagueId)?.outbox.clearRejections();
     this.publish([leagueId]);
   }
 
@@ -124,11 +121,7 @@ export class RecordStore {
   }
 
   eraseLeague(league: LeagueStorage): void {
-    const { files } = this.options;
-    for (const { id, storageKey } of league.getTable("photos").getAll()) {
-      files.remove(getPhotoPath(id));
-      if (storageKey !== null) files.remove(files.getDownloadPath(storageKey));
-    }
+    for (const photo of league.getTable("photos").getAll()) this.options.files.removePhoto(photo);
     league.erase();
     this.leagues.delete(league.leagueId);
     this.builders.delete(league.leagueId);
@@ -161,15 +154,9 @@ export class RecordStore {
     };
   }
 
-  private removeQueued(league: LeagueStorage, items: readonly QueuedChange[]): void {
-    if (items.length === 0) return;
-    const itemSet = new Set(items);
-    league.outbox.update((item) => (itemSet.has(item) ? null : item));
-  }
-
   private discardBlocked(league: LeagueStorage, changeId: string): void {
     const discarded = findDiscardedChanges(league, changeId);
-    this.removeQueued(league, discarded);
+    league.outbox.remove(discarded);
     for (const { change } of discarded) this.removePhotoFile(change);
   }
 

@@ -1,11 +1,12 @@
 import type { PhotoFields } from "@palmares/api-schema";
 
-import { type ApiClient, createApiClient, type Credentials, getRequestHeaders } from "@/api/client";
+import { type ApiClient, createApiClient, type Credentials } from "@/api/client";
 import type { KeyValueStorage, PickedImage } from "@/services/types";
 import { AccountFiles, getPhotoPath } from "@/storage/AccountFiles";
 import { openScope } from "@/storage/scopes";
 
 import type { ChangeInput } from "./changes";
+import { MediaCache } from "./MediaCache";
 import { RecordStore } from "./RecordStore";
 import type { SyncServices } from "./services";
 import { SyncEngine } from "./SyncEngine";
@@ -35,7 +36,7 @@ export class Session {
   readonly store: RecordStore;
   readonly api: ApiClient;
   readonly engine: SyncEngine;
-  private readonly downloadByPath = new Map<string, Promise<string>>();
+  readonly media: MediaCache;
 
   constructor(
     private readonly services: SyncServices,
@@ -53,6 +54,7 @@ export class Session {
     this.files = files;
     this.store = reused?.store ?? new RecordStore({ ...context, isLocal });
     this.api = createApiClient(services, credentials);
+    this.media = new MediaCache(services, files, credentials);
     const { store, api } = this;
     this.engine = new SyncEngine({ ...context, store, api, credentials, isEnabled });
   }
@@ -92,33 +94,8 @@ export class Session {
 
   removePhoto = (leagueId: string, photoId: string): void => {
     this.saveChanges(leagueId, [{ type: "photo.remove", photoId }]);
+    const confirmed = this.store.findLeague(leagueId)?.getTable("photos").get(photoId);
+    if (confirmed) this.files.removePhoto(confirmed);
     this.discardPhotos([{ id: photoId }]);
   };
-
-  /** `url` is server-relative: `/media/<key>`. */
-  getCachedMediaUri(url: string): string | null {
-    return this.files.getUri(this.getMediaPath(url));
-  }
-
-  /** Downloads `url` with the token, keeps the file for offline use, and returns its URI. */
-  downloadMedia(url: string): Promise<string> {
-    const path = this.getMediaPath(url);
-    const download =
-      this.downloadByPath.get(path) ??
-      this.downloadFile(url, path).finally(() => this.downloadByPath.delete(path));
-    this.downloadByPath.set(path, download);
-    return download;
-  }
-
-  private async downloadFile(url: string, path: string): Promise<string> {
-    const { files, config } = this.services;
-    const headers = getRequestHeaders(await this.options.credentials.getToken());
-    await files.download(config.apiUrl + url, headers, path);
-    this.files.add(path);
-    return files.getUri(path);
-  }
-
-  private getMediaPath(url: string): string {
-    return this.files.getDownloadPath(url.slice(url.lastIndexOf("/") + 1));
-  }
 }

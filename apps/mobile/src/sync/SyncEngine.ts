@@ -41,7 +41,7 @@ export class SyncEngine extends EventEmitter<{ status: [SyncStatus]; news: [News
     super();
     const { services, store, api, credentials, storage, isEnabled } = options;
     this.backoff = new Backoff(() => services.getRandomUint32());
-    this.uploads = new UploadQueue(api, store, services.files);
+    this.uploads = new UploadQueue({ api, store, services });
     this.connection = new LiveConnection(services, credentials, {
       onLeagueChanged: () => void this.syncNow(),
       onLiveChange: (isLive) => this.updateStatus({ isLive }),
@@ -86,10 +86,11 @@ export class SyncEngine extends EventEmitter<{ status: [SyncStatus]; news: [News
     this.isStarted = false;
     for (const unsubscribe of this.subscriptions.splice(0)) unsubscribe();
     this.backoff.reset();
+    this.uploads.resetBackoff();
     this.connection.disconnect();
   }
 
-  /** Stops for good. A response that arrives later is not stored. */
+  /** Stops permanently. A response that arrives later is not stored. */
   close(): void {
     this.isClosed = true;
     this.unsubscribeFromViews();
@@ -125,6 +126,7 @@ export class SyncEngine extends EventEmitter<{ status: [SyncStatus]; news: [News
 
   private resume(): void {
     this.backoff.reset();
+    this.uploads.resetBackoff();
     this.connection.connect();
     void this.syncNow();
   }
@@ -132,7 +134,7 @@ export class SyncEngine extends EventEmitter<{ status: [SyncStatus]; news: [News
   private async run(): Promise<void> {
     if (this.isClosed) return;
     this.backoff.cancel();
-    // A check for news while all is well, or a retry while offline, does not flicker the status.
+    // A pull with nothing to push, or a retry after a failure, leaves the phase as it is.
     if (this.status.phase === "synced" && this.hasPushableChanges()) {
       this.updateStatus({ phase: "syncing" });
     }
@@ -147,7 +149,7 @@ export class SyncEngine extends EventEmitter<{ status: [SyncStatus]; news: [News
     }
     if (this.isClosed) return;
     const hasUploads = this.isUploading || this.uploads.findNext() !== undefined;
-    if (!hasUploads) this.backoff.reset();
+    this.backoff.reset();
     this.updateStatus({ phase: hasUploads ? "syncing" : "synced", hasPulled: true });
     void this.uploadPhotos();
   }
@@ -195,19 +197,16 @@ export class SyncEngine extends EventEmitter<{ status: [SyncStatus]; news: [News
     let photo = this.uploads.findNext();
     if (this.isUploading || !photo) return;
     this.isUploading = true;
-    try {
-      for (; photo && !this.isClosed; photo = this.uploads.findNext()) {
-        await this.uploads.upload(photo);
-      }
-      void this.syncNow();
-    } catch (error) {
-      this.handleFailure(error);
-    } finally {
-      this.isUploading = false;
+    for (; photo && !this.isClosed; photo = this.uploads.findNext()) {
+      await this.uploads.upload(photo);
     }
+    this.isUploading = false;
+    if (this.isStarted) this.uploads.scheduleRetry(() => this.requestSync());
+    void this.syncNow();
   }
 
   private handleFailure(error: unknown): void {
+    if (this.isClosed) return;
     const phase = getFailurePhase(error);
     this.updateStatus({ phase });
     if (this.isStarted && phase !== "updateRequired") {

@@ -44,6 +44,11 @@ export function getChangeTarget(change: ChangeInput): RecordKey {
   }
 }
 
+/** Changes with equal keys do the same thing to the same record, so the later replaces the other. */
+export function getReplacementKey(change: ChangeInput): string {
+  return `${change.type}/${"roundId" in change ? change.roundId : getChangeTarget(change).id}`;
+}
+
 /** The ids of the records that the server must hold before it can accept `change`. */
 export function getRequiredIds(change: Change): string[] {
   switch (change.type) {

@@ -26,7 +26,7 @@ export function useLocalLeagueName(): string | null {
   return useStore(useAccountManager().state, (state) => state.localLeagueName);
 }
 
-/** The active account's storage. The keys `cursor`, `league/*` and `file/*` are taken. */
+/** The active account's storage. docs/sync.md lists the keys that are taken. */
 export function useAccountStorage(): KeyValueStorage {
   return useSession().storage;
 }

@@ -8,6 +8,6 @@ export * from "./hooks";
 export * from "./recordFields";
 export { createPhotoChanges, type StoredPhoto } from "./Session";
 export type { SyncPhase, SyncStatus } from "./syncStatus";
-export { getUnsentPhotos } from "./uploads";
+export { getPendingUploads, getUnsentPhotos } from "./uploads";
 export { useMediaUri } from "./useMediaUri";
 export type * from "./viewTypes";

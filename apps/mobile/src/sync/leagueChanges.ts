@@ -1,5 +1,6 @@
 import type { Change } from "@palmares/api-schema";
 
+import { createCloseInputs, createFinishInputs, createStartInputs } from "./championshipChanges";
 import type { ChangeInput } from "./changes";
 import { type ChangeServices, completeChange } from "./queueChanges";
 import {
@@ -9,31 +10,7 @@ import {
   getPhotoFields,
   getPlayerFields,
 } from "./recordFields";
-import type { DeviceChampionship, DeviceMatch, LeagueView } from "./viewTypes";
-
-function getOpeningInputs(championship: DeviceChampionship): ChangeInput[] {
-  const save = { type: "championship.save", record: getChampionshipFields(championship) } as const;
-  if (championship.status === "draft") return [save];
-  return [save, { type: "championship.start", championshipId: championship.id }];
-}
-
-function getClosingInputs(
-  championship: DeviceChampionship,
-  matches: readonly DeviceMatch[],
-): ChangeInput[] {
-  const { id: championshipId, rounds, finishedAt, finalStandings } = championship;
-  const inputs = rounds
-    .filter((round) => round.status === "closed")
-    .map((round): ChangeInput => ({ type: "round.close", championshipId, roundId: round.id }));
-  if (finishedAt === null || finalStandings === null) return inputs;
-  const countedMatches = matches
-    .filter((match) => rounds.some((round) => round.id === match.roundId))
-    .map(({ id, lastChangeId }) => ({ matchId: id, lastChangeId }));
-  return [
-    ...inputs,
-    { type: "championship.finish", championshipId, finishedAt, finalStandings, countedMatches },
-  ];
-}
+import type { LeagueView } from "./viewTypes";
 
 /**
  * The changes that create the local league `view` on the server with its ids, in an order that the
@@ -62,7 +39,10 @@ export function createLeagueChanges(view: LeagueView, services: ChangeServices):
     },
     ...guests.map((guest) => ({ type: "player.save", record: getPlayerFields(guest) }) as const),
     ...games.map((game) => ({ type: "game.save", record: getGameFields(game) }) as const),
-    ...championships.flatMap(getOpeningInputs),
+    ...championships.flatMap((championship): ChangeInput[] => [
+      { type: "championship.save", record: getChampionshipFields(championship) },
+      ...createStartInputs(championship),
+    ]),
   ];
   const matchChanges = matches.map((match) => {
     const roundId = match.roundId !== null && roundIds.has(match.roundId) ? match.roundId : null;
@@ -72,7 +52,10 @@ export function createLeagueChanges(view: LeagueView, services: ChangeServices):
   });
   const closing: ChangeInput[] = [
     ...photos.map((photo) => ({ type: "photo.add", record: getPhotoFields(photo) }) as const),
-    ...championships.flatMap((championship) => getClosingInputs(championship, matches)),
+    ...championships.flatMap((championship) => [
+      ...createCloseInputs(championship.rounds),
+      ...createFinishInputs(championship, matches),
+    ]),
     ...guests
       .filter((guest) => guest.archivedAt !== null)
       .map((guest) => ({ type: "player.archive", playerId: guest.id }) as const),

@@ -50,8 +50,13 @@ function applyRecords(
     if (!isDiscarded) queueLostRecords(league, records, context);
     league.clearTables();
   }
+  for (const photo of records.photos) {
+    // The stored record still has the `storageKey` under which the photo was downloaded.
+    if (photo.deletedAt)
+      context.files.removePhoto(league.getTable("photos").get(photo.id) ?? photo);
+  }
   confirmRecords(league, records);
-  if (isRestored || readOnlyReason) context.store.retryRejected(league.leagueId);
+  if (isRestored || readOnlyReason) league.outbox.clearRejections();
   if (readOnlyReason || isDiscarded) {
     league.updateState({ readOnlyReason: null, isDiscarded: false });
   }

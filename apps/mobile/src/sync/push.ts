@@ -6,8 +6,8 @@ import type { LeagueStorage } from "@/storage/LeagueStorage";
 import type { QueuedChange } from "@/storage/Outbox";
 
 import { findBlockedChanges } from "./blockedChanges";
+import { getReplacementKey } from "./changes";
 import { confirmRecords, createRecordSet } from "./confirmRecords";
-import { getReplacementKey } from "./queueChanges";
 
 const MAX_CHANGE_COUNT = 200;
 /** The server's limit is 2 MB. This leaves room for the envelope. */
@@ -48,7 +48,7 @@ export async function sendBatch(api: ApiClient, changes: Change[]): Promise<Push
     if (!(error instanceof ApiError)) throw error;
     const { code } = error;
     if (code !== "invalid_request" && code !== "body_too_large") throw error;
-    if (changes.length > 1) return sendBatch(api, changes.slice(0, changes.length >> 1));
+    if (changes.length > 1) return sendBatch(api, changes.slice(0, Math.floor(changes.length / 2)));
     return {
       results: changes.map(({ changeId }) => ({
         changeId,
@@ -61,8 +61,30 @@ export async function sendBatch(api: ApiClient, changes: Change[]): Promise<Push
   }
 }
 
-function storeWarnings(league: LeagueStorage, resultById: Map<string, ChangeResult>): void {
-  const added = league.outbox.getAll().flatMap(({ change }) => {
+/** The head of the outbox, up to the last change that has a result. Nothing after it is affected. */
+function getAnsweredHead(
+  league: LeagueStorage,
+  resultById: ReadonlyMap<string, ChangeResult>,
+): QueuedChange[] {
+  const queue = league.outbox.getAll();
+  const blocked = findBlockedChanges(queue, league).all;
+  const unseenIds = new Set(resultById.keys());
+  const head: QueuedChange[] = [];
+  for (const item of queue) {
+    if (unseenIds.size === 0) break;
+    // A blocked copy of a change may precede the copy that was sent.
+    if (!blocked.has(item)) unseenIds.delete(item.change.changeId);
+    head.push(item);
+  }
+  return head;
+}
+
+function storeWarnings(
+  league: LeagueStorage,
+  queue: readonly QueuedChange[],
+  resultById: ReadonlyMap<string, ChangeResult>,
+): void {
+  const added = queue.flatMap(({ change }) => {
     const code = resultById.get(change.changeId)?.warningCode;
     return code && change.type === "match.save" ? { matchId: change.record.id, code } : [];
   });
@@ -73,10 +95,33 @@ function storeWarnings(league: LeagueStorage, resultById: Map<string, ChangeResu
   league.updateState({ warnings: [...kept, ...added] });
 }
 
+/**
+ * A restored server answers with versions that `confirmRecords` ignores. Without its `deletedAt`,
+ * the recovery that follows would undo a deletion or restore that this push has just made.
+ */
+function confirmDeletions(
+  league: LeagueStorage,
+  queue: readonly QueuedChange[],
+  { records }: PushResponse,
+): void {
+  const table = league.getTable("matches");
+  const matchIds = new Set(
+    queue.flatMap(({ change }) =>
+      change.type === "match.delete" || change.type === "match.restore" ? change.matchId : [],
+    ),
+  );
+  table.put(
+    records.matches.flatMap(({ id, deletedAt }) => {
+      const stored = matchIds.has(id) ? table.get(id) : undefined;
+      return stored && stored.deletedAt !== deletedAt ? { ...stored, deletedAt } : [];
+    }),
+  );
+}
+
 /** Stores the confirmed records first, so that a crash before the outbox changes loses nothing. */
 export function applyPushResponse(league: LeagueStorage, response: PushResponse): void {
   const resultById = new Map(response.results.map((result) => [result.changeId, result]));
-  const queue = league.outbox.getAll();
+  const queue = getAnsweredHead(league, resultById);
   const marked = queue.map((item): QueuedChange => {
     const result = resultById.get(item.change.changeId);
     if (result?.status !== "rejected") return item;
@@ -90,7 +135,8 @@ export function applyPushResponse(league: LeagueStorage, response: PushResponse)
     const markedItem = marked[index] ?? item;
     if (blocked.all.has(markedItem)) {
       // A dependant carries no rejection of its own, so it is pushed again once it is unblocked.
-      if (!blocked.dependants.has(markedItem)) replacements.set(item, markedItem);
+      if (markedItem !== item && !blocked.dependants.has(markedItem))
+        replacements.set(item, markedItem);
       const key = getReplacementKey(item.change);
       blockedByKey.set(key, [...(blockedByKey.get(key) ?? []), item]);
     } else if (resultById.has(item.change.changeId)) {
@@ -100,9 +146,7 @@ export function applyPushResponse(league: LeagueStorage, response: PushResponse)
   });
 
   confirmRecords(league, response.records);
-  storeWarnings(league, resultById);
-  league.outbox.update((item) => {
-    const replacement = replacements.get(item);
-    return replacement === undefined ? item : replacement;
-  });
+  confirmDeletions(league, queue, response);
+  storeWarnings(league, queue, resultById);
+  league.outbox.replace(replacements);
 }

@@ -5,14 +5,9 @@ import type { LeagueStorage } from "@/storage/LeagueStorage";
 import type { QueuedChange } from "@/storage/Outbox";
 
 import { findBlockedChanges } from "./blockedChanges";
-import { type ChangeInput, getChangeTarget, type RecordKey } from "./changes";
+import { type ChangeInput, getChangeTarget, getReplacementKey, type RecordKey } from "./changes";
 
 export type ChangeServices = Pick<Services, "createId" | "getTime">;
-
-/** Changes with equal keys do the same thing to the same record, so the later replaces the other. */
-export function getReplacementKey(change: ChangeInput): string {
-  return `${change.type}/${"roundId" in change ? change.roundId : getChangeTarget(change).id}`;
-}
 
 export function completeChange(
   input: ChangeInput,

@@ -1,6 +1,6 @@
 import { ApiError } from "@/api/ApiError";
 
-import { getUnsentPhotos } from "./uploads";
+import { getPendingUploads } from "./uploads";
 import type { LeagueView } from "./viewTypes";
 
 export type SyncPhase = "synced" | "syncing" | "offline" | "error" | "updateRequired";
@@ -28,8 +28,7 @@ export function countUnsynced(
 ): Pick<SyncStatus, "pendingCount" | "rejectedCount"> {
   const counts = { pendingCount: 0, rejectedCount: 0 };
   for (const view of views.filter(({ readOnlyReason }) => readOnlyReason === null)) {
-    const uploads = getUnsentPhotos(view).filter((photo) => photo.syncState === "synced");
-    counts.pendingCount += view.pendingCount + uploads.length;
+    counts.pendingCount += view.pendingCount + getPendingUploads(view).length;
     counts.rejectedCount += view.rejectedCount;
   }
   return counts;

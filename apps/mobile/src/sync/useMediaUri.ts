@@ -20,12 +20,12 @@ export function useMediaUri(source: MediaSource): string | null {
   const isOffline = useSyncStatus().phase === "offline";
   const [download, setDownload] = useState<{ url: string; uri: string } | null>(null);
   const url = getRemoteUrl(source);
-  const cachedUri = url === null ? null : session.getCachedMediaUri(url);
+  const cachedUri = url === null ? null : session.media.getUri(url);
 
   useEffect(() => {
     if (url === null || cachedUri !== null || isOffline) return;
     let isCurrent = true;
-    session.downloadMedia(url).then(
+    session.media.download(url).then(
       (uri) => {
         if (isCurrent) setDownload({ url, uri });
       },

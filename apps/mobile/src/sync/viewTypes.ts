@@ -41,7 +41,7 @@ export interface LeagueView {
   playersById: ReadonlyMap<string, DevicePlayer>;
   gamesById: ReadonlyMap<string, DeviceGame>;
   /** Every match, a rejected one as it was typed. */
-  matchesById: ReadonlyMap<string, DeviceMatch>;
+  matchesById: Pick<ReadonlyMap<string, DeviceMatch>, "get" | "has" | "values">;
   rejectedMatches: readonly DeviceMatch[];
   currentPlayer: DevicePlayer | undefined;
   isOwner: boolean;

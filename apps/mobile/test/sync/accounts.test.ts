@@ -8,6 +8,18 @@ import {
 } from "./testDevice";
 import { createFakeServices } from "../fakes/createFakeServices";
 
+function acceptAccountDeletion(server) {
+  const { fetch } = server;
+  server.fetch = async (request) =>
+    request.method === "DELETE" ? new Response(null, { status: 204 }) : fetch(request);
+}
+
+function createGate() {
+  let open = () => {};
+  const opened = new Promise<void>((resolve) => (open = resolve));
+  return { opened, open };
+}
+
 test("three pending matches survive a 401 and a restart, and sync once after sign-in", async () => {
   const { device, server, account } = await createSyncedLeague();
   const ids = [device.logMatch(), device.logMatch(), device.logMatch()];
@@ -109,14 +121,50 @@ test("deleting an account removes its records and files from the phone", async (
   const { device, server } = await createSyncedLeague();
   const { storage } = device.session;
   await device.addPhoto(device.logMatch());
-  const { fetch } = server;
-  server.fetch = async (request) =>
-    (request as Request).method === "DELETE" ? new Response(null, { status: 204 }) : fetch(request);
+  acceptAccountDeletion(server);
 
   await device.manager.deleteAccount();
 
   expect(storage.getAllKeys()).toEqual([]);
   expect(device.services.files.contents.size).toBe(0);
+});
+
+test("a download that ends after the account was deleted leaves no file", async () => {
+  const { device, server } = await createSyncedLeague();
+  const { files } = device.services;
+  const gate = createGate();
+  files.download = (url, _headers, path) =>
+    gate.opened.then(() => void files.contents.set(path, url));
+  const download = device.session.media.download("/media/key.jpg").catch(() => null);
+  acceptAccountDeletion(server);
+
+  await device.manager.deleteAccount();
+  gate.open();
+  await download;
+
+  expect(files.contents.size).toBe(0);
+});
+
+test("a slow keychain read never gives the first account's push the second one's token", async () => {
+  const { device, server } = await createSyncedLeague();
+  const { tokenStore } = device.services;
+  const { read } = tokenStore;
+  const [readStart, readEnd] = [createGate(), createGate()];
+  tokenStore.read = () => {
+    readStart.open();
+    return readEnd.opened.then(read);
+  };
+  device.restart();
+  device.logMatch();
+  server.receivedChanges.length = 0;
+  const firstSync = device.sync();
+  await readStart.opened;
+
+  await device.manager.signIn(server.createAccount("Diego"));
+  readEnd.open();
+  await firstSync;
+
+  expect(server.receivedChanges).toEqual([]);
 });
 
 test("a response that arrives after sign-out is not stored", async () => {

@@ -139,6 +139,25 @@ test("a dropped socket is no longer live, and reconnects", async () => {
   expect(services.sockets).toHaveLength(2);
 });
 
+test("a live socket writes every 30 seconds, so that a half-open connection fails", async () => {
+  const { services } = await startEngine();
+  services.sockets[0]!.emitMessage({ type: "ready" });
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(services.sockets[0]!.sentMessages).toHaveLength(2);
+});
+
+test("a closed socket writes nothing more", async () => {
+  const { services } = await startEngine();
+  services.sockets[0]!.emitMessage({ type: "ready" });
+
+  services.sockets[0]!.emitClose();
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(services.sockets[0]!.sentMessages).toEqual([]);
+});
+
 test("a socket that drops with the server reports offline", async () => {
   const { server, services, engine } = await startEngine();
   server.isOffline = true;

@@ -30,7 +30,7 @@ test("a league's downloaded photos leave the phone with it", async () => {
   await device.sync();
   await new Promise((resolve) => device.engine.once("status", resolve));
   await member.sync();
-  await member.session.downloadMedia(`/media/${member.view.records.photos[0]!.storageKey}`);
+  await member.session.media.download(`/media/${member.view.records.photos[0]!.storageKey}`);
   removeMember();
 
   await member.sync();

@@ -106,3 +106,13 @@ test.each([1, 2])("a local-only save survives a storage failure after write %i",
 
   expect(device.view.records.matches).toMatchObject([{ id: matchId, syncState: "local" }]);
 });
+
+test("a view does not find a match that was saved after it", async () => {
+  const { device } = await createSyncedLeague();
+  const { matchesById } = device.view;
+
+  const matchId = device.logMatch();
+  await device.sync();
+
+  expect(matchesById.has(matchId)).toBe(false);
+});

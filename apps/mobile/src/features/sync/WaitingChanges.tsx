@@ -4,7 +4,7 @@ import Clock from "lucide-react-native/icons/clock";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getUnsentPhotos, type LeagueView } from "@/sync";
+import { getPendingUploads, type LeagueView } from "@/sync";
 import { Icon } from "@/ui/Icon";
 import { ListRow } from "@/ui/ListRow";
 
@@ -22,9 +22,7 @@ export function WaitingChanges({ views }: { views: readonly LeagueView[] }): Rea
     ...view.unsyncedChanges
       .filter(({ state }) => state === "pending")
       .map(({ change }) => ({ view, change })),
-    ...getUnsentPhotos(view)
-      .filter((photo) => photo.syncState === "synced")
-      .map((photo) => ({ view, photo })),
+    ...getPendingUploads(view).map((photo) => ({ view, photo })),
   ]);
 
   function renderItem(item: (typeof items)[number]): ReactElement {

@@ -44,7 +44,7 @@ export const sync = {
   readOnly: {
     removed: "You are no longer in this league.",
     deleted: "This league was deleted.",
-    unknown: "The server no longer has this league.",
+    unknown: "This league is no longer in your account.",
     explanation:
       "It stays on this phone so that you can export it, with anything that had not synced.",
     options: "Export or remove",

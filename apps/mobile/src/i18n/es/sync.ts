@@ -11,7 +11,7 @@ export const sync: Translation<"sync"> = {
     rejected: "Por revisar",
     uploadFailed: "Foto sin enviar",
     readOnly: "Por revisar",
-    expired: "Sesión cerrada",
+    expired: "Sesión caducada",
     local: "En este móvil",
   },
   summary: {
@@ -51,7 +51,7 @@ export const sync: Translation<"sync"> = {
   readOnly: {
     removed: "Ya no estás en esta liga.",
     deleted: "Esta liga se ha eliminado.",
-    unknown: "El servidor ya no tiene esta liga.",
+    unknown: "Esta liga ya no está en tu cuenta.",
     explanation:
       "Sigue en este móvil para que puedas exportarla, con todo lo que no se llegó a enviar.",
     options: "Exportar o quitar",

@@ -1,7 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
 import { Linking } from "react-native";
-import { createMMKV } from "react-native-mmkv";
 
 import type { AppConfig, Services } from "../types";
 import { DateTimeInput } from "./DateTimeInput";
@@ -17,12 +16,13 @@ import { createLocalPushSender } from "./pushSender";
 import { getRandomUint32 } from "./random";
 import { screenLock } from "./screenLock";
 import { sharing } from "./sharing";
+import { openStorage } from "./storage";
 import { tokenStore } from "./tokenStore";
 
 export function createDeviceServices(config: AppConfig): Services {
   return {
     config,
-    openStorage: (scope) => createMMKV({ id: scope }),
+    openStorage,
     tokenStore,
     fetch: (input, init) => fetch(input, init),
     openSocket: (url) => new WebSocket(url),

@@ -27,8 +27,6 @@ export const files: FileStore = {
     await temporaryFile.move(destination, { overwrite: true });
   },
 
-  exists: (path) => getFile(path).exists,
-
   getUri: (path) => getFile(path).uri,
 
   // Expo's fetch takes a `File` as a form part and rejects React Native's `{ uri, name, type }`.
