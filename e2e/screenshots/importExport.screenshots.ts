@@ -21,7 +21,7 @@ function createSpreadsheet() {
   const badRows = [
     "soon,Azul,30,20",
     "1/2/2024,Catan,10",
-    "1/2/2024,,3,4",
+    "1/2/2024,,3,0",
     "1/2/2099,Azul,30,20",
     "1/2/2024,Azul,lots,20",
   ];

@@ -1,4 +1,4 @@
-export type ImportErrorCode =
+type ImportErrorCode =
   | "file_too_large"
   | "empty_file"
   | "not_utf8"

@@ -11,7 +11,7 @@ export interface SourcePlayer {
 
 export type SourceGame = Omit<GameFields, "id" | "minPlayers" | "maxPlayers">;
 
-export interface SourceResult extends Pick<MatchResult, "position" | "score" | "teamIndex"> {
+interface SourceResult extends Pick<MatchResult, "position" | "score" | "teamIndex"> {
   player: SourcePlayer;
 }
 

@@ -6,7 +6,7 @@ export {
 export { exportBackup } from "./backup/exportBackup";
 export type { Backup } from "./backup/schema";
 export { type DecimalMark, parseNumber } from "./csv/cells";
-export { convertCsv } from "./csv/convertCsv";
+export { convertCsv, convertCsvInSteps } from "./csv/convertCsv";
 export { type DateOrder, parseDate } from "./csv/dates";
 export { exportCsv } from "./csv/exportCsv";
 export { COLUMN_ROLES, type ColumnRole } from "./csv/headers";

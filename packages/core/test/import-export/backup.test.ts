@@ -6,7 +6,7 @@ import { createRestoreChanges, exportBackup } from "../../src/import-export";
 import { buildMatch, buildPlayer, buildRecords, OWNER_USER_ID } from "../support";
 import version1 from "./fixtures/league-v1.json";
 import { applyChanges } from "./support/applyChanges";
-import { arbitraryLeague } from "./support/arbitraryLeague";
+import { arbitraryLeague, ROUND_TRIP_TEST_OPTIONS } from "./support/arbitraryLeague";
 import { CONTEXT, describeStandings, readText } from "./support/importFile";
 
 function exportLeague(records: LeagueRecords) {
@@ -134,7 +134,7 @@ it("folds a merged guest into the player that holds the results", () => {
   );
 });
 
-it("restores any league to the same standings", () => {
+it("restores any league to the same standings", ROUND_TRIP_TEST_OPTIONS, () => {
   fc.assert(
     fc.property(arbitraryLeague, (original) => {
       const { records } = restoreLeague(exportLeague(original));

@@ -4,7 +4,7 @@ import { expect, it } from "vitest";
 import { type LeagueRecords, replayLeague } from "../../src";
 import { exportCsv } from "../../src/import-export";
 import { buildMatch, buildPlayer, buildRecords } from "../support";
-import { arbitraryLeague } from "./support/arbitraryLeague";
+import { arbitraryLeague, ROUND_TRIP_TEST_OPTIONS } from "./support/arbitraryLeague";
 import { describeStandings, importHistory, readCsv } from "./support/importFile";
 
 const ENGLISH = { language: "en", decimalMark: "." } as const;
@@ -70,7 +70,7 @@ it("adds nothing when imported into the league that wrote it", () => {
   );
 });
 
-it("imports back to the same matches and standings", () => {
+it("imports back to the same matches and standings", ROUND_TRIP_TEST_OPTIONS, () => {
   fc.assert(
     fc.property(arbitraryLeague, arbitraryOptions, (original, options) => {
       const { records } = importHistory(readCsv(exportCsv(replayLeague(original), options)));

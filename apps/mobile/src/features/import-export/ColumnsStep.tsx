@@ -4,7 +4,7 @@ import {
   getMappingProblem,
   setColumnRole,
 } from "@palmares/core/import-export";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -27,7 +27,6 @@ import {
   ZeroQuestion,
 } from "./ColumnQuestions";
 import { LowestScoreGames } from "./LowestScoreGames";
-import { waitForPaint } from "./waitForPaint";
 
 const SAMPLE_ROW_COUNT = 50;
 const SAMPLE_CELL_COUNT = 3;
@@ -35,6 +34,7 @@ const SAMPLE_CELL_COUNT = 3;
 interface ColumnsStepProps extends MappingProps {
   header: ReactElement;
   fileName: string;
+  isConverting: boolean;
   onContinue(): void;
 }
 
@@ -73,18 +73,13 @@ function ColumnRow({ index, table, mapping, onChange }: MappingProps & { index: 
 export function ColumnsStep({
   header,
   fileName,
+  isConverting,
   onContinue,
   ...props
 }: ColumnsStepProps): ReactElement {
   const { t } = useTranslation();
-  const [isConverting, setIsConverting] = useState(false);
   const { table, mapping, onChange } = props;
   const problem = getMappingProblem(mapping);
-
-  function convertFile(): void {
-    setIsConverting(true);
-    void waitForPaint().then(onContinue);
-  }
 
   const footer = (
     <>
@@ -93,7 +88,7 @@ export function ColumnsStep({
         label={t("common.continue")}
         isDisabled={problem !== null}
         isLoading={isConverting}
-        onPress={convertFile}
+        onPress={onContinue}
       />
     </>
   );

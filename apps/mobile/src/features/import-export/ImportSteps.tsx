@@ -1,6 +1,7 @@
 import {
   type ColumnMapping,
-  convertCsv,
+  convertCsvInSteps,
+  type CsvTable,
   type ImportChoices,
   type ImportHistory,
   type ImportPlan,
@@ -18,6 +19,7 @@ import { getDeviceClock } from "./deviceClock";
 import type { HistoryFile } from "./PickStep";
 import { PlayersStep } from "./PlayersStep";
 import { PreviewStep } from "./PreviewStep";
+import { runBetweenPaints } from "./waitForPaint";
 import { useCurrentLeague } from "../league-home/useCurrentLeague";
 import { StepHeader } from "../navigation/StepHeader";
 import { useDiscardGuard } from "../navigation/useDiscardGuard";
@@ -70,9 +72,21 @@ export function ImportSteps({
     file.kind === "bgStats" ? createDraft(file.history) : null,
   );
   const [isEdited, setIsEdited] = useState(false);
+  const [isConverting, setIsConverting] = useState(false);
   const { discardDialog } = useDiscardGuard(isEdited);
 
+  async function showPreview(table: CsvTable, finalMapping: ColumnMapping): Promise<void> {
+    if (!draft) {
+      setIsConverting(true);
+      setDraft(createDraft(await runBetweenPaints(convertCsvInSteps(table, finalMapping))));
+      setIsConverting(false);
+    }
+    setStep("preview");
+  }
+
   function editMapping(editedMapping: ColumnMapping): void {
+    // The conversion under way would not reflect the edit.
+    if (isConverting) return;
     setMapping(editedMapping);
     setDraft(null);
     setIsEdited(true);
@@ -100,10 +114,8 @@ export function ImportSteps({
           table={file.table}
           mapping={mapping}
           onChange={editMapping}
-          onContinue={() => {
-            setDraft(draft ?? createDraft(convertCsv(file.table, mapping)));
-            setStep("preview");
-          }}
+          isConverting={isConverting}
+          onContinue={() => void showPreview(file.table, mapping)}
         />
       )}
       {step === "preview" && draft && (

@@ -56,7 +56,7 @@ export const importExport = {
     decimalMark: "What number is {{example}}?",
     wholeNumber: "Exactly {{number}}",
     decimalNumber: "About {{number}}",
-    zero: "What does a 0 mean?",
+    zero: "What does a zero mean?",
     zeroScore: "Scored 0",
     zeroAbsent: "Did not play",
     lowestScore: "Lowest score wins",

@@ -62,7 +62,7 @@ export const importExport: Translation<"importExport"> = {
     decimalMark: "¿Qué número es {{example}}?",
     wholeNumber: "Exactamente {{number}}",
     decimalNumber: "Cerca de {{number}}",
-    zero: "¿Qué significa un 0?",
+    zero: "¿Qué significa un cero?",
     zeroScore: "Hizo 0 puntos",
     zeroAbsent: "No jugó",
     lowestScore: "Gana quien menos puntos hace",

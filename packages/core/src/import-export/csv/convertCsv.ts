@@ -25,6 +25,8 @@ import type { ColumnMapping } from "./mapping";
 import { type CellFault, type ParticipantContext, readParticipants } from "./participants";
 import type { CsvTable } from "./table";
 
+const STEP_PLAY_COUNT = 500;
+
 interface Conversion extends ParticipantContext {
   table: CsvTable;
   /** One object for each game, as the import plan expects. */
@@ -173,8 +175,11 @@ function convertGroup(group: RowGroup, conversion: Conversion): SourcePlay | nul
   };
 }
 
-/** Plays that share a time keep the file's order. `mapping` must have no `MappingProblem`. */
-export function convertCsv(table: CsvTable, mapping: ColumnMapping): ImportHistory {
+/** `convertCsv`, yielding every `STEP_PLAY_COUNT` plays so that a screen can draw in between. */
+export function* convertCsvInSteps(
+  table: CsvTable,
+  mapping: ColumnMapping,
+): Generator<void, ImportHistory> {
   const conversion: Conversion = {
     table,
     mapping,
@@ -188,8 +193,19 @@ export function convertCsv(table: CsvTable, mapping: ColumnMapping): ImportHisto
     ),
     warnings: [],
   };
-  const plays = groupRows(table.rows, conversion).flatMap(
-    (group) => convertGroup(group, conversion) ?? [],
-  );
+  const plays: SourcePlay[] = [];
+  for (const [index, group] of groupRows(table.rows, conversion).entries()) {
+    if (index % STEP_PLAY_COUNT === 0) yield;
+    const play = convertGroup(group, conversion);
+    if (play) plays.push(play);
+  }
   return { plays, skipped: conversion.skipped, warnings: conversion.warnings };
+}
+
+/** Plays that share a time keep the file's order. `mapping` must have no `MappingProblem`. */
+export function convertCsv(table: CsvTable, mapping: ColumnMapping): ImportHistory {
+  const steps = convertCsvInSteps(table, mapping);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }

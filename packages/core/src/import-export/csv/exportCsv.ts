@@ -4,7 +4,7 @@ import type { LeagueReplay, PlayerResult } from "../../ratings/types";
 import { MINUTE_MS } from "../time";
 import { type DecimalMark, escapeFormula } from "./cells";
 
-export interface CsvExportOptions {
+interface CsvExportOptions {
   language: "en" | "es";
   /** That of the user's region. Where it is a comma, spreadsheets expect semicolons between cells. */
   decimalMark: DecimalMark;

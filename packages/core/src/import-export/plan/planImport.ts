@@ -16,7 +16,7 @@ export interface ImportChoices {
   shouldArchiveVisitors: boolean;
 }
 
-export interface PlannedGuest {
+interface PlannedGuest {
   id: string;
   name: string;
   /** False for a guest whom undoing an earlier import archived. */

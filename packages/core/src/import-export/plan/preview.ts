@@ -38,7 +38,7 @@ export interface NewPlay extends TimedPlay {
   undoneMatch: Match | null;
 }
 
-export interface PreviewPlayer {
+interface PreviewPlayer {
   player: SourcePlayer;
   playCount: number;
 }

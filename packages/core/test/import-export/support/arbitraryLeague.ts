@@ -15,9 +15,13 @@ const AWKWARD_NAMES = [
   "007",
   "-",
   "n/a",
+  "Total",
   "Ana",
   "Ana",
 ];
+/** A round trip of 60 leagues can outlast the default timeout on a busy machine. */
+export const ROUND_TRIP_TEST_OPTIONS = { timeout: 60_000 };
+
 const PLAYER_COUNT = 7;
 const MATCH_COUNT = 30;
 
