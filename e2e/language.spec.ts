@@ -7,6 +7,9 @@ import { expect, restoreSession, test } from "./support/fixtures";
 import { API_URL } from "./support/settings";
 import { seedDemoLeague } from "../apps/mobile/dev/demo/seedDemoLeague";
 
+// User data in the demo league, which the English forms also use as placeholders.
+const DEMO_NAMES = ["Friday Crew", "Winter Cup"];
+
 function listTexts(section) {
   return Object.values(section).flatMap((value) =>
     typeof value === "string" ? value : listTexts(value),
@@ -22,7 +25,7 @@ test(
     const spanishTexts = new Set(listTexts(es));
     const englishOnlyTexts = new Set(
       listTexts(en)
-        .filter((text) => !spanishTexts.has(text))
+        .filter((text) => !spanishTexts.has(text) && !DEMO_NAMES.includes(text))
         .map((text) => text.toLowerCase()),
     );
     const leaguePaths = {
@@ -36,7 +39,9 @@ test(
       log: es.common.cancel,
       rivalry: "Marta",
       seasons: "Autumn Cup",
-      audit: "Friday Crew",
+      audit: es.sync.audit.title,
+      edit: es.leagues.form.editTitle,
+      "championship/new": es.championships.create,
       import: "BG Stats",
       export: "Exportar",
       [`player/${demo.playerIds.Marta}`]: "Marta",

@@ -64,14 +64,14 @@ test("leagues and members", async ({ page, t, capture }) => {
 
 test("league list before the first pull", async ({ page, t, capture }) => {
   await restoreSession(page, await createAccount("Marta"));
-  const { promise: pullRoute, resolve: holdPull } = Promise.withResolvers<Route>();
-  await page.route("**/sync/pull*", holdPull);
+  const pendingPulls: Route[] = [];
+  await page.route("**/sync/pull*", (route) => void pendingPulls.push(route));
   await page.goto("/");
   await expect(page.getByText(t("leagues.list.loading"))).toBeVisible();
   await capture("leagues-loading");
 
   await page.route("**/sync/*", (route) => route.abort());
-  await (await pullRoute).abort();
+  await Promise.all(pendingPulls.map((route) => route.abort()));
   await expect(page.getByText(t("leagues.list.unreachableTitle"))).toBeVisible();
   await capture("leagues-unreachable");
 

@@ -1,10 +1,11 @@
 import { type ReactElement, type ReactNode, useId, useState } from "react";
-import { StyleSheet, type TextStyle, useWindowDimensions, View } from "react-native";
+import { StyleSheet, type TextStyle, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 
 import { getSpace, medalColors, textStyles } from "@/theme";
 
+import { useFontScale } from "./fontScale";
 import { Laurel } from "./Laurel";
 import { Row } from "./Layout";
 import { Text } from "./Text";
@@ -54,7 +55,7 @@ export function Podium({ entries }: { entries: readonly PodiumEntry[] }): ReactE
 function PodiumStep({ entry }: { entry: PodiumEntry }): ReactElement {
   const gradientId = useId();
   const [width, setWidth] = useState(Infinity);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = Math.min(useFontScale(), MAX_FONT_SCALE);
   const medalColor = medalColors[entry.rank - 1] ?? medalColors[2];
   const step = { minHeight: STEP_HEIGHTS[entry.rank - 1], borderTopColor: medalColor };
   const Container = entry.onPress ? Touchable : View;

@@ -44,31 +44,33 @@ export function ClaimGuestScreen(): ReactElement {
   );
 
   return (
-    <Screen
-      header={<TopBar backLabel={name} onBack={openLeague} />}
-      footer={footer}
-      isScrollable={guests.length === 0}
-    >
-      {guests.length === 0 ? (
-        <EmptyState
-          icon={UserCheck}
-          title={t("members.claim.emptyTitle")}
-          message={t("members.claim.emptyMessage")}
-        />
-      ) : (
-        <FlashList
-          data={guests}
-          keyExtractor={(guest) => guest.id}
-          renderItem={({ item }) => (
-            <PlayerRow playerId={item.id} onPress={() => setSelectedGuest(item)} />
-          )}
-          ListHeaderComponent={
-            <Heading title={t("members.claim.title")} subtitle={t("members.claim.message")} />
-          }
-          ListHeaderComponentStyle={styles.heading}
-          contentContainerStyle={styles.list}
-        />
-      )}
+    <>
+      <Screen
+        header={<TopBar backLabel={name} onBack={openLeague} />}
+        footer={footer}
+        isScrollable={guests.length === 0}
+      >
+        {guests.length === 0 ? (
+          <EmptyState
+            icon={UserCheck}
+            title={t("members.claim.emptyTitle")}
+            message={t("members.claim.emptyMessage")}
+          />
+        ) : (
+          <FlashList
+            data={guests}
+            keyExtractor={(guest) => guest.id}
+            renderItem={({ item }) => (
+              <PlayerRow playerId={item.id} onPress={() => setSelectedGuest(item)} />
+            )}
+            ListHeaderComponent={
+              <Heading title={t("members.claim.title")} subtitle={t("members.claim.message")} />
+            }
+            ListHeaderComponentStyle={styles.heading}
+            contentContainerStyle={styles.list}
+          />
+        )}
+      </Screen>
       {selectedGuest && (
         <RequestDialog
           title={t("members.claim.confirmTitle", { name: selectedGuest.name })}
@@ -80,7 +82,7 @@ export function ClaimGuestScreen(): ReactElement {
           onSuccess={openLeague}
         />
       )}
-    </Screen>
+    </>
   );
 }
 
