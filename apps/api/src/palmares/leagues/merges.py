@@ -34,8 +34,9 @@ async def get_mergeable_player(
 async def find_shared_match_id(
     session: AsyncSession, first_player_id: UUID, second_player_id: UUID
 ) -> UUID | None:
-    def has_participant(player_id: UUID) -> ColumnElement[bool]:
-        player_ids = select_with_merged_ids(PlayerModel.id == player_id)
+    async def build_participant_filter(player_id: UUID) -> ColumnElement[bool]:
+        # A query of its own, since the planner cannot estimate the rows of a recursive subquery.
+        player_ids = await session.scalars(select_with_merged_ids(PlayerModel.id == player_id))
         return MatchModel.id.in_(
             select(MatchResultModel.match_id).where(MatchResultModel.player_id.in_(player_ids))
         )
@@ -44,8 +45,8 @@ async def find_shared_match_id(
         select(MatchModel.id)
         .where(
             MatchModel.deleted_at.is_(None),
-            has_participant(first_player_id),
-            has_participant(second_player_id),
+            await build_participant_filter(first_player_id),
+            await build_participant_filter(second_player_id),
         )
         .order_by(MatchModel.played_at)
         .limit(1)
