@@ -10,9 +10,11 @@ from dev.fake_catalogue import FakeGameCatalogue
 from palmares.app import create_app
 from palmares.services import Services
 from palmares.settings import Settings
-from tests.accounts import FakeMailer, generate_email, sign_in_with_code
-from tests.devices import Device, create_league
-from tests.servers import run_server
+from tests.support.accounts import FakeMailer, generate_email, sign_in_with_code
+from tests.support.changes import build_championship, build_round
+from tests.support.devices import Device, create_league
+from tests.support.seasons import Season
+from tests.support.servers import run_server
 
 UNREACHABLE_RATE_LIMIT = 1_000_000
 
@@ -142,3 +144,21 @@ async def member(client, sign_in, league):
 def server_device(server, owner):
     """The owner's account, talking to `server`."""
     return Device(server.client, owner.account)
+
+
+@pytest.fixture
+def unsaved_season(league):
+    championship = build_championship([build_round(0), build_round(1, league.game_id)])
+    return Season(league, league.build_change("championship.save", record=championship))
+
+
+@pytest.fixture
+async def draft(owner, unsaved_season):
+    await owner.apply(unsaved_season.save)
+    return unsaved_season
+
+
+@pytest.fixture
+async def season(owner, draft):
+    await owner.apply(draft.build_change("championship.start"))
+    return draft

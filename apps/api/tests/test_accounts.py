@@ -3,9 +3,9 @@ from uuid import uuid4
 from sqlalchemy import Text, func, select
 
 from palmares.models import Base
-from tests.changes import build_edit, build_player
-from tests.devices import Device, create_league
-from tests.photos import store_avatar
+from tests.support.changes import build_edit, build_player
+from tests.support.devices import Device, create_league
+from tests.support.photos import store_avatar
 
 
 async def find_tables_containing(execute, text):

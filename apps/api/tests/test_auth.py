@@ -7,7 +7,7 @@ from sqlalchemy import func, select, update
 
 from palmares.auth.hashing import calculate_keyed_hash
 from palmares.auth.models import RateLimitModel, SessionModel, SignInCodeModel
-from tests.accounts import generate_email
+from tests.support.accounts import generate_email
 
 
 @pytest.fixture

@@ -2,8 +2,8 @@
 
 import pytest
 
-from tests.devices import Device, create_league
-from tests.servers import receive_close_code, receive_event
+from tests.support.devices import Device, create_league
+from tests.support.servers import receive_close_code, receive_event
 
 
 def build_event(league):

@@ -7,15 +7,12 @@ import httpx
 import pytest
 from sqlalchemy import text
 
-from tests.accounts import generate_email
-from tests.devices import Device
-from tests.photos import add_photo, upload_photo
-from tests.servers import receive_close_code, receive_event, wait_until
+from tests.support.accounts import generate_email
+from tests.support.database import wait_for_blocked_backends
+from tests.support.devices import Device
+from tests.support.photos import add_photo, upload_photo
+from tests.support.servers import receive_close_code, receive_event
 
-SELECT_BLOCKED_BACKENDS = text(
-    "SELECT pid FROM pg_stat_activity"
-    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
 TERMINATE_OTHER_BACKENDS = text(
     "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
     " WHERE datname = current_database() AND backend_type = 'client backend'"
@@ -24,11 +21,8 @@ TERMINATE_OTHER_BACKENDS = text(
 
 
 @pytest.fixture
-def pause_push(database, execute, server_device):
+def pause_push(database, server_device):
     """Holds a push after it has written its records and before it commits."""
-
-    async def is_blocked():
-        return (await execute(SELECT_BLOCKED_BACKENDS)).first()
 
     @asynccontextmanager
     async def pause_push(change):
@@ -37,7 +31,7 @@ def pause_push(database, execute, server_device):
             push = asyncio.create_task(
                 server_device.send("POST", "/sync/push", json={"changes": [change]})
             )
-            await wait_until(is_blocked)
+            await wait_for_blocked_backends(database, 1)
             yield push, connection
 
     return pause_push

@@ -5,7 +5,7 @@ from typing import get_args
 import pytest
 
 from palmares.sync.changes import AnyChange
-from tests.changes import (
+from tests.support.changes import (
     CREATED_AT,
     build_change,
     build_edit,
@@ -14,8 +14,8 @@ from tests.changes import (
     build_photo,
     build_player,
 )
-from tests.devices import Device, create_league
-from tests.populated_league import LEAGUE_REQUEST_NAMES, populate_league
+from tests.support.devices import Device, create_league
+from tests.support.populated_league import LEAGUE_REQUEST_NAMES, populate_league
 
 CHANGE_TYPES = [
     change_type

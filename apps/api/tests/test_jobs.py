@@ -10,9 +10,9 @@ from palmares.jobs import CLEANUP_LOCK_ID, run_cleanup
 from palmares.matches.models import MatchRevisionModel
 from palmares.media.cleanup import UPLOAD_GRACE_PERIOD
 from palmares.media.models import MediaFileModel
-from tests.accounts import generate_email
-from tests.changes import build_edit
-from tests.photos import add_photo, store_avatar, store_photo
+from tests.support.accounts import generate_email
+from tests.support.changes import build_edit
+from tests.support.photos import add_photo, store_avatar, store_photo
 
 
 @pytest.fixture

@@ -9,9 +9,9 @@ from sqlalchemy import func, insert, select, true
 
 from palmares.leagues.models import PlayerModel
 from palmares.matches.models import MatchModel
-from tests.changes import build_game, build_photo, build_player
-from tests.photos import add_photo, encode_image, upload_photo
-from tests.servers import MEMORY_CAP_KILOBYTES
+from tests.support.changes import build_game, build_photo, build_player
+from tests.support.photos import add_photo, encode_image, upload_photo
+from tests.support.servers import MEMORY_CAP_KILOBYTES
 
 MEGABYTE = 1024 * 1024
 JSON_HEADERS = {"Content-Type": "application/json"}

@@ -4,8 +4,8 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image
 
-from tests.changes import generate_id
-from tests.photos import add_photo, encode_image, store_avatar, store_photo, upload_photo
+from tests.support.changes import generate_id
+from tests.support.photos import add_photo, encode_image, store_avatar, store_photo, upload_photo
 
 
 @pytest.fixture

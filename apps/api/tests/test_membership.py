@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.devices import Device, create_league
+from tests.support.devices import Device, create_league
 
 
 @pytest.fixture

@@ -5,8 +5,8 @@ import pytest
 from alembic import command
 
 from dev.databases import create_alembic_config, create_temporary_database, migrate_database
-from tests.accounts import sign_in_with_code
-from tests.devices import Device
+from tests.support.accounts import sign_in_with_code
+from tests.support.devices import Device
 
 DUMP_PATH = Path(__file__).parent / "fixtures" / "database_0001.sql"
 

@@ -1,8 +1,8 @@
 import re
 import subprocess
 
-from tests.devices import Device, create_league
-from tests.servers import COMMAND, TIMEOUT_SECONDS, build_environment, wait_until
+from tests.support.devices import Device, create_league
+from tests.support.servers import COMMAND, TIMEOUT_SECONDS, build_environment, wait_until
 
 
 async def test_new_user_goes_from_sign_in_to_a_synced_match(server):

@@ -1,10 +1,10 @@
 import pytest
-from sqlalchemy import event
 
-from tests.changes import build_edit
-from tests.devices import Device, create_league
-from tests.photos import encode_image
-from tests.populated_league import LEAGUE_REQUEST_NAMES, populate_league
+from tests.support.changes import build_edit
+from tests.support.database import record_statements
+from tests.support.devices import Device, create_league
+from tests.support.photos import encode_image
+from tests.support.populated_league import LEAGUE_REQUEST_NAMES, populate_league
 
 OTHER_REQUESTS = {
     "get_user": ("GET", "/me", {}),
@@ -42,16 +42,8 @@ def count_queries(client, sign_in, database):
         }
         method, path, options = requests.get(name) or target.build_request(name)
         devices = {"leave_league": member, "join_league": Device(client, await sign_in())}
-        statements = []
-
-        def record_statement(connection, cursor, statement, *arguments):
-            statements.append(statement)
-
-        event.listen(database.engine.sync_engine, "before_cursor_execute", record_statement)
-        try:
+        with record_statements(database) as statements:
             await devices.get(name, owner).request(method, path, **options)
-        finally:
-            event.remove(database.engine.sync_engine, "before_cursor_execute", record_statement)
         return len(statements)
 
     return count_queries

@@ -3,27 +3,16 @@
 import asyncio
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import select
 
 from palmares.leagues.models import LeagueModel
-from tests.photos import store_avatar
-from tests.servers import wait_until
-
-COUNT_BLOCKED_BACKENDS = text(
-    "SELECT count(*) FROM pg_stat_activity"
-    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
+from tests.support.database import wait_for_blocked_backends
+from tests.support.photos import store_avatar
 
 
 @pytest.fixture
-def run_in_order(database, execute, league):
-    """Queue both requests behind the league's lock, release it, and return their results."""
-
-    async def wait_for_blocked_count(expected_count):
-        async def has_expected_count():
-            return (await execute(COUNT_BLOCKED_BACKENDS)).scalar_one() == expected_count
-
-        await wait_until(has_expected_count)
+def run_in_order(database, league):
+    """Queue the requests behind the league's lock, release it, and return their results."""
 
     async def run_in_order(*requests):
         tasks = []
@@ -31,7 +20,7 @@ def run_in_order(database, execute, league):
             await connection.execute(select(LeagueModel).filter_by(id=league.id).with_for_update())
             for request in requests:
                 tasks.append(asyncio.create_task(request))
-                await wait_for_blocked_count(len(tasks))
+                await wait_for_blocked_backends(database, len(tasks))
         return await asyncio.gather(*tasks)
 
     return run_in_order

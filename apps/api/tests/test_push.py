@@ -9,11 +9,11 @@ from palmares.errors import ApiError
 from palmares.matches.schemas import MatchFields
 from palmares.matches.validation import validate_match
 from palmares.schemas import Instant
-from tests.changes import build_edit, build_league_creation, build_player, generate_id
-from tests.devices import create_league
+from tests.support.changes import build_edit, build_league_creation, build_player, generate_id
+from tests.support.devices import create_league
 
 VALIDATION_CASES = json.loads(
-    (Path(__file__).parent.parent / "fixtures/match_validation_cases.json").read_bytes()
+    (Path(__file__).parent / "fixtures/match_validation_cases.json").read_bytes()
 )
 
 
@@ -163,9 +163,9 @@ async def test_pushes_to_two_leagues_in_opposite_orders_do_not_deadlock(owner, m
     assert outcomes == [["applied", "applied"]] * 6
 
 
-async def test_a_removed_members_other_leagues_keep_syncing(member, league, remove_member):
+async def test_a_removed_members_other_leagues_keep_syncing(member, league):
     own_league = await create_league(member)
-    await remove_member(member)
+    await league.remove_member(member)
 
     outcomes = await member.push_for_outcomes(
         league.build_match_save(), own_league.build_match_save()
@@ -176,12 +176,10 @@ async def test_a_removed_members_other_leagues_keep_syncing(member, league, remo
     assert [match["leagueId"] for match in member.records["matches"].values()] == [own_league.id]
 
 
-async def test_a_removed_member_learns_an_earlier_result_but_no_record(
-    member, league, remove_member
-):
+async def test_a_removed_member_learns_an_earlier_result_but_no_record(member, league):
     save = league.build_match_save()
     await member.apply(save)
-    await remove_member(member)
+    await league.remove_member(member)
 
     response = await member.push(save)
 

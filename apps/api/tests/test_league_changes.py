@@ -1,6 +1,6 @@
 import pytest
 
-from tests.changes import (
+from tests.support.changes import (
     build_edit,
     build_game,
     build_league_creation,
@@ -8,7 +8,7 @@ from tests.changes import (
     generate_id,
     get_instant,
 )
-from tests.devices import create_league
+from tests.support.devices import create_league
 
 
 @pytest.fixture

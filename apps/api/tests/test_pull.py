@@ -3,7 +3,7 @@ from random import Random
 from uuid import UUID
 
 import pytest
-from sqlalchemy import event, update
+from sqlalchemy import update
 from typer.testing import CliRunner
 
 from palmares.cli import app as cli_app
@@ -11,8 +11,9 @@ from palmares.leagues.models import LeagueModel
 from palmares.sync.cursor import decode_cursor, encode_cursor
 from palmares.sync.push import apply_changes
 from palmares.sync.tables import MATCHES
-from tests.changes import build_edit, build_game, build_photo, build_player
-from tests.devices import Device, create_league
+from tests.support.changes import build_edit, build_game, build_photo, build_player
+from tests.support.database import record_statements
+from tests.support.devices import Device, create_league
 
 
 @pytest.fixture
@@ -163,14 +164,8 @@ async def test_writes_between_pages_are_neither_lost_nor_delivered_too_early(cli
 
 async def test_the_query_count_does_not_grow_with_rows(client, owner, league, database):
     async def count_first_pull_queries():
-        statements = []
-
-        def record_statement(connection, cursor, statement, *arguments):
-            statements.append(statement)
-
-        event.listen(database.engine.sync_engine, "before_cursor_execute", record_statement)
-        await Device(client, owner.account).pull()
-        event.remove(database.engine.sync_engine, "before_cursor_execute", record_statement)
+        with record_statements(database) as statements:
+            await Device(client, owner.account).pull()
         return len(statements)
 
     await owner.apply(league.build_match_save())
@@ -180,9 +175,9 @@ async def test_the_query_count_does_not_grow_with_rows(client, owner, league, da
     assert await count_first_pull_queries() == expected_count > 0
 
 
-async def test_a_removal_is_reported_once(member, league, remove_member):
+async def test_a_removal_is_reported_once(member, league):
     await member.pull()
-    await remove_member(member)
+    await league.remove_member(member)
 
     pages = [await member.pull_page(), await member.pull_page()]
 
@@ -192,7 +187,7 @@ async def test_a_removal_is_reported_once(member, league, remove_member):
 
 async def test_a_deleted_league_is_reported(owner, member, league):
     await member.pull()
-    await owner.request("DELETE", f"/leagues/{league.id}")
+    await owner.request("DELETE", league.path)
 
     page = await member.pull_page()
 
@@ -207,8 +202,8 @@ async def test_a_league_deleted_before_its_first_pull_is_reported(owner, league)
     assert response.json()["removals"] == [{"leagueId": league.id, "reason": "deleted"}]
 
 
-async def test_a_removal_before_the_first_pull_is_reported(member, league, remove_member):
-    await remove_member(member)
+async def test_a_removal_before_the_first_pull_is_reported(member, league):
+    await league.remove_member(member)
 
     response = await member.request("GET", "/sync/pull", params={"leagueId": league.id})
 

@@ -2,7 +2,7 @@ from io import BytesIO
 
 from PIL import Image
 
-from tests.changes import build_photo
+from tests.support.changes import build_photo
 
 
 def encode_image(size=(64, 48), image_format="JPEG", **options):

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from dataclasses import dataclass
 
-from tests.changes import (
+from tests.support.changes import (
     build_change,
     build_game,
     build_league_creation,
@@ -85,8 +85,13 @@ class League:
         response = await device.request("POST", "/leagues/join", json={"code": self.join_code})
         return response.json()["playerId"]
 
+    async def remove_member(self, device):
+        # Joining again changes nothing and returns the player id.
+        player_id = await self.add_member(device)
+        await self.owner.request("DELETE", f"{self.path}/members/{player_id}")
+
     async def read_audit(self, **parameters):
-        path = f"/leagues/{self.id}/audit"
+        path = f"{self.path}/audit"
         return (await self.owner.request("GET", path, params=parameters)).json()
 
 

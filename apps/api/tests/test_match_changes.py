@@ -4,8 +4,8 @@ import pytest
 from sqlalchemy import update
 
 from palmares.matches.models import MatchRevisionModel
-from tests.changes import build_edit, build_photo, generate_id, get_instant
-from tests.devices import create_league
+from tests.support.changes import build_edit, build_photo, generate_id, get_instant
+from tests.support.devices import create_league
 
 
 @pytest.fixture
@@ -21,7 +21,7 @@ def match_id(save):
 
 
 async def merge_guest(league, guest_id, target_id):
-    path = f"/leagues/{league.id}/players/{guest_id}/merge"
+    path = f"{league.path}/players/{guest_id}/merge"
     await league.owner.request("POST", path, json={"playerId": target_id})
 
 

@@ -1,79 +1,14 @@
-import asyncio
-from dataclasses import dataclass
-
 import pytest
 
-from tests.changes import (
+from tests.support.changes import (
     CREATED_AT,
     build_championship,
     build_edit,
     build_game,
-    build_photo,
     build_round,
     generate_id,
     get_instant,
 )
-from tests.devices import League
-
-
-@dataclass(frozen=True)
-class Season:
-    """Builds the changes of one championship of two rounds. The second takes one game only."""
-
-    league: League
-    save: dict
-
-    @property
-    def id(self):
-        return self.save["record"]["id"]
-
-    @property
-    def rounds(self):
-        return self.save["record"]["rounds"]
-
-    def build_change(self, change_type, **fields):
-        return self.league.build_change(change_type, championshipId=self.id, **fields)
-
-    def build_round_change(self, change_type, index=0):
-        return self.build_change(change_type, roundId=self.rounds[index]["id"])
-
-    def build_match_save(self, index=0, **fields):
-        return self.league.build_match_save(roundId=self.rounds[index]["id"], **fields)
-
-    def build_finish(self, *match_saves):
-        return self.build_change(
-            "championship.finish",
-            finishedAt=CREATED_AT,
-            finalStandings=[
-                {"playerId": player_id, "rank": 1, "points": 10, "roundWinCount": 1, "rating": 1000}
-                for player_id in self.league.guest_ids
-            ],
-            countedMatches=[
-                {"matchId": save["record"]["id"], "lastChangeId": save["changeId"]}
-                for save in match_saves
-            ],
-        )
-
-    async def pull(self):
-        return await self.league.owner.pull_record("championships", self.id)
-
-
-@pytest.fixture
-def unsaved_season(league):
-    championship = build_championship([build_round(0), build_round(1, league.game_id)])
-    return Season(league, league.build_change("championship.save", record=championship))
-
-
-@pytest.fixture
-async def draft(owner, unsaved_season):
-    await owner.apply(unsaved_season.save)
-    return unsaved_season
-
-
-@pytest.fixture
-async def season(owner, draft):
-    await owner.apply(draft.build_change("championship.start"))
-    return draft
 
 
 @pytest.fixture
@@ -259,84 +194,3 @@ async def test_invalid_rounds_are_rejected(owner, league, season):
     )
 
     assert outcomes == [*["invalid_record"] * 3, "unknown_reference"]
-
-
-async def test_a_finish_that_missed_a_match_or_an_edit_is_rejected(owner, season):
-    save = season.build_match_save()
-    await owner.apply(save, build_edit(save, note="edited"))
-
-    outcomes = await owner.push_for_outcomes(season.build_finish(), season.build_finish(save))
-
-    assert outcomes == ["standings_outdated"] * 2
-
-
-async def test_a_finish_does_not_count_deleted_matches(owner, league, season):
-    save = season.build_match_save()
-    await owner.apply(save, league.build_change("match.delete", matchId=save["record"]["id"]))
-
-    outcomes = await owner.push_for_outcomes(season.build_finish(save), season.build_finish())
-
-    assert outcomes == ["standings_outdated", "applied"]
-
-
-async def test_a_finish_racing_a_late_match_never_freezes_standings_without_it(
-    owner, member, season
-):
-    save = season.build_match_save()
-
-    outcomes = await asyncio.gather(
-        owner.push_for_outcomes(season.build_finish()), member.push_for_outcomes(save)
-    )
-
-    match = await owner.pull_record("matches", save["record"]["id"])
-    assert (outcomes, match["roundId"]) in [
-        ([["applied"], ["season_finished"]], None),
-        ([["standings_outdated"], ["applied"]], season.rounds[0]["id"]),
-    ]
-
-
-async def test_a_match_that_arrives_after_the_finish_is_saved_without_its_round(owner, season):
-    await owner.apply(season.build_finish())
-
-    response = await owner.push(season.build_match_save())
-
-    assert response["results"][0]["warningCode"] == "season_finished"
-    assert response["records"]["matches"][0]["roundId"] is None
-
-
-async def test_a_finished_season_is_immutable(owner, league, season):
-    save = season.build_match_save()
-    match_id = save["record"]["id"]
-    photo = build_photo(match_id)
-    await owner.apply(
-        save, league.build_change("photo.add", record=photo), season.build_finish(save)
-    )
-
-    outcomes = await owner.push_for_outcomes(
-        build_edit(save, roundId=None),
-        league.build_change("match.delete", matchId=match_id),
-        league.build_change("match.restore", matchId=match_id),
-        league.build_change("photo.add", record=build_photo(match_id)),
-        league.build_change("photo.remove", photoId=photo["id"]),
-        build_edit(season.save, name="Renamed"),
-        season.build_change("championship.start"),
-        season.build_change("championship.delete"),
-        season.build_round_change("round.open"),
-        season.build_finish(save),
-    )
-
-    assert outcomes == ["season_finished"] * 10
-
-
-async def test_editing_an_earlier_match_leaves_a_finished_season_alone(owner, league, season):
-    earlier_save = league.build_match_save(playedAt="2025-01-01T20:00:00.000Z")
-    await owner.apply(earlier_save, season.build_finish())
-    expected_championship = await season.pull()
-    reversed_match = league.build_match_save(
-        league.guest_ids[::-1], id=earlier_save["record"]["id"]
-    )["record"]
-
-    await owner.apply(build_edit(earlier_save, results=reversed_match["results"]))
-
-    owner.cursor = None
-    assert await season.pull() == expected_championship

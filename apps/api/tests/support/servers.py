@@ -13,8 +13,8 @@ from pathlib import Path
 import httpx
 from websockets.asyncio.client import connect
 
-from tests.accounts import generate_email, sign_in_with_code
-from tests.smtp import SmtpInbox, run_smtp_server
+from tests.support.accounts import generate_email, sign_in_with_code
+from tests.support.smtp import SmtpInbox, run_smtp_server
 
 TIMEOUT_SECONDS = 60
 WORKER_COUNT = 2

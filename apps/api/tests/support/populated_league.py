@@ -2,9 +2,9 @@
 
 from dataclasses import dataclass
 
-from tests.changes import build_championship, build_edit, build_round
-from tests.devices import League
-from tests.photos import add_photo, encode_image, store_avatar, store_photo
+from tests.support.changes import build_championship, build_edit, build_round
+from tests.support.devices import League
+from tests.support.photos import add_photo, encode_image, store_avatar, store_photo
 
 
 @dataclass(frozen=True)
