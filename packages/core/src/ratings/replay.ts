@@ -64,9 +64,14 @@ function findAppendedMatches(previous: LeagueReplay, matches: readonly Match[]):
   const lastMatch = previous.matches.at(-1);
   const appendedMatches: Match[] = [];
   let retainedCount = 0;
-  for (const match of matches) {
+  const previousMatches = previous.records.matches;
+  for (let index = 0; index < matches.length; index += 1) {
+    const match = matches[index]!;
     if (match.deletedAt !== null) continue;
-    if (previous.outcomesByMatchId.get(match.id)?.match === match) retainedCount += 1;
+    // A match usually keeps its index, which saves a lookup in a map of the whole history.
+    const isRetained =
+      match === previousMatches[index] || previous.outcomesByMatchId.get(match.id)?.match === match;
+    if (isRetained) retainedCount += 1;
     else if (lastMatch && compareMatches(match, lastMatch) <= 0) return null;
     else appendedMatches.push(match);
   }
