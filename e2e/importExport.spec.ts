@@ -130,3 +130,12 @@ test("the server accepts a restored league's finished season", async ({ page }) 
     (await pullLeagues(marta))[0]?.championships.map(({ status }) => status).sort();
   await expect.poll(getStatuses).toEqual(["draft", "finished"]);
 });
+
+test("the server ends with the restored league's own name", async ({ page }) => {
+  const marta = await createAccount("Marta");
+  await restoreSession(page, marta);
+
+  await restoreBackup(page, BACKUP_PATH);
+
+  await expect.poll(async () => (await pullLeagues(marta))[0]?.league?.name).toBe("Restored");
+});
