@@ -106,7 +106,7 @@ async function createBackedUpMatch() {
   const [owner, member] = [league.devices[0]!, league.devices[1]!];
   const matchId = logMatch(member, league);
   await syncAll([member, owner]);
-  server.createBackup();
+  await server.createBackup();
   const readMatch = async () =>
     (await pullLeague(league.accounts[0]!, league.leagueId)).matches[0]!;
   return { leagueId: league.leagueId, owner, member, matchId, readMatch };
@@ -117,7 +117,7 @@ test("an edit made since the backup is sent again, with no conflict", async () =
   editNote(member, leagueId, matchId, "Corrected");
   await syncAll([member, owner]);
 
-  server.restoreBackup();
+  await server.restoreBackup();
   await syncAll([member, owner]);
 
   expect(await readMatch()).toMatchObject({ note: "Corrected", hasConflict: false });
@@ -128,7 +128,7 @@ test("a deletion made since the backup is sent again", async () => {
   member.save(leagueId, [{ type: "match.delete", matchId }]);
   await member.sync();
 
-  server.restoreBackup();
+  await server.restoreBackup();
   await member.sync();
 
   expect((await readMatch()).deletedAt).toEqual(expect.any(String));
@@ -142,7 +142,7 @@ test("recovery does not undo a deletion that was pending during the restore", as
   }
   member.save(leagueId, [{ type: "match.delete", matchId }]);
 
-  server.restoreBackup();
+  await server.restoreBackup();
   await member.sync();
 
   expect(await readMatch()).toMatchObject({ note: "Third", deletedAt: expect.any(String) });
@@ -153,7 +153,7 @@ async function createLostSeason() {
   const league = await createSharedLeague(server.url, ["Marta", "Diego"]);
   const { leagueId, devices } = league;
   const [owner, member] = [devices[0]!, devices[1]!];
-  server.createBackup();
+  await server.createBackup();
   const cup = buildChampionshipSave(leagueId, { name: "Cup", rounds: [{ name: "Final" }] });
   const [championshipId, roundId] = [cup.record.id, cup.record.rounds[0]!.id];
   owner.save(leagueId, [cup, buildChampionshipStart(leagueId, championshipId)]);
@@ -165,7 +165,7 @@ async function createLostSeason() {
   const finish = buildFinishPayload(replay, records.championships[0]!);
   owner.save(leagueId, [buildChampionshipFinish(leagueId, finish)]);
   await syncAll(devices);
-  server.restoreBackup();
+  await server.restoreBackup();
   const expectedRecords = {
     championships: [{ status: "finished", finalStandings: finish.finalStandings }],
     matches: [{ roundId }, { roundId }],
@@ -197,7 +197,7 @@ test("a member whose account was lost signs in, rejoins and sends their matches 
   const league = await createSharedLeague(server.url, ["Marta"]);
   const { leagueId } = league;
   const owner = league.accounts[0]!;
-  server.createBackup();
+  await server.createBackup();
   const profile = { email: createEmail("Diego"), displayName: "Diego" };
   const lostAccount = await signIn(server.url, profile);
   const { playerId } = await joinLeague(lostAccount, { owner, leagueId });
@@ -205,7 +205,7 @@ test("a member whose account was lost signs in, rejoins and sends their matches 
   await device.sync();
   const matchId = logMatch(device, { ...league, playerIds: [...league.playerIds, playerId] });
   await device.sync();
-  server.restoreBackup();
+  await server.restoreBackup();
 
   const newAccount = await signIn(server.url, profile);
   await device.manager.signIn(newAccount);
