@@ -30,6 +30,23 @@ test("a merged guest's matches count for the member", async ({ page }) => {
   await expect(page.getByRole("button", { name: "Diego 1 match" })).toBeVisible();
 });
 
+for (const [screenName, pathPrefix, expectedLabel] of [
+  ["profile", "player/", "Rating 984"],
+  ["rivalry", "rivalry?playerId=", "Diego 0, Marta 1, tied 0"],
+]) {
+  test(`a link to a merged guest's ${screenName} shows the member`, async ({ page }) => {
+    const { players } = await pullLeague(league.marta, league.leagueId);
+    const guestId = players.find(({ name }) => name === "Tom").id;
+    await mergeTomInto(page, "Diego");
+    await expect(page.getByRole("dialog")).toBeHidden();
+
+    await page.goto(`/league/${league.leagueId}/${pathPrefix}${guestId}`);
+
+    await expect(page.getByText("Diego", { exact: true }).first()).toBeVisible();
+    await expect(page.getByLabel(expectedLabel, { exact: true })).toBeVisible();
+  });
+}
+
 test("undoing a merge gives the guest their matches back", async ({ page }) => {
   await mergeTomInto(page, "Diego");
 

@@ -39,12 +39,11 @@ export function InviteScreen(): ReactElement {
   const isShared = useIsShared();
   if (!isShared) return <UnsharedLeagueScreen />;
 
-  const header = (
-    <TopBar backLabel={name} onBack={() => router.dismissTo(`/league/${id}/standings`)} />
-  );
+  const openLeague = (): void => router.dismissTo(`/league/${id}/standings`);
+  const header = <TopBar backLabel={name} onBack={openLeague} />;
   if (joinCode !== null) return <Invitation header={header} joinCode={joinCode} />;
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={<Button label={t("common.continue")} onPress={openLeague} />}>
       <EmptyState
         icon={CloudUpload}
         title={t("leagues.invite.pendingTitle")}

@@ -61,7 +61,7 @@ function SignInCard({ isExpired }: { isExpired: boolean }): ReactElement {
         {t(isExpired ? "settings.expiredTitle" : "settings.localTitle")}
       </Text>
       <Text variant="caption" color="textMuted">
-        {t(isExpired ? "auth.email.expired" : "settings.localMessage")}
+        {t(isExpired ? "sync.summary.expired" : "settings.localMessage")}
       </Text>
       <SignInButton />
     </Card>
