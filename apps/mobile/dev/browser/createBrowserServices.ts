@@ -10,6 +10,7 @@ import { openBrowserFileStore } from "./files";
 import { motionSensor } from "./motionSensor";
 import type { BrowserSettings } from "./settings";
 import { sharing } from "./sharing";
+import { loadBrowserStorage } from "./storage";
 import { tokenStore } from "./tokenStore";
 
 declare global {
@@ -36,6 +37,7 @@ export async function createBrowserServices(
 
   return {
     ...deviceServices,
+    openStorage: await loadBrowserStorage(),
     tokenStore,
     openSystemSettings: async () => console.info("A phone would open the system settings."),
     files: await openBrowserFileStore(),
