@@ -12,35 +12,35 @@ export const sync: Translation<"sync"> = {
     uploadFailed: "Foto sin enviar",
     readOnly: "Por revisar",
     expired: "Sesión caducada",
-    local: "En este móvil",
+    local: "En este teléfono",
   },
   summary: {
-    synced: "Todo lo de este móvil está en tu cuenta.",
-    live: "Todo lo de este móvil está en tu cuenta, y las partidas de tu grupo aparecen en cuanto se anotan.",
+    synced: "Todo lo de este teléfono está en tu cuenta.",
+    live: "Todo lo de este teléfono está en tu cuenta, y las partidas de tu grupo aparecen en cuanto se anotan.",
     syncing: "Enviando tus cambios y recibiendo los de tu grupo.",
     offline:
-      "Sigue anotando partidas. Se guardan en este móvil y se envían cuando vuelva la conexión.",
+      "Sigue anotando partidas. Se guardan en este teléfono y se envían cuando vuelva la conexión.",
     error:
-      "No se ha podido sincronizar. Tus partidas están a salvo en este móvil y seguiremos intentándolo.",
+      "No se ha podido sincronizar. Tus partidas están a salvo en este teléfono y seguiremos intentándolo.",
     updateRequired:
-      "Actualiza Palmarés para seguir sincronizando. Tus partidas están a salvo en este móvil.",
+      "Actualiza Palmarés para seguir sincronizando. Tus partidas están a salvo en este teléfono.",
     rejected:
       "Algunos cambios no se han aceptado. Seguirán aquí hasta que los corrijas o los descartes.",
     uploadFailed: "No se ha podido subir una foto. Reinténtalo o abre su partida para quitarla.",
-    readOnly: "Una liga de este móvil ya no se sincroniza. Expórtala antes de quitarla.",
+    readOnly: "Una liga de este teléfono ya no se sincroniza. Expórtala antes de quitarla.",
     expired:
-      "Vuelve a iniciar sesión para seguir sincronizando. Tus partidas están a salvo en este móvil.",
+      "Vuelve a iniciar sesión para seguir sincronizando. Tus partidas están a salvo en este teléfono.",
     local:
-      "Tu liga solo está guardada en este móvil. Inicia sesión para tener una copia e invitar a tu grupo.",
+      "Tu liga solo está guardada en este teléfono. Inicia sesión para tener una copia e invitar a tu grupo.",
   },
   syncNow: "Sincronizar ahora",
   signIn: "Iniciar sesión",
   notice: {
     offline: "Sin conexión.",
     error: "Aún sin sincronizar.",
-    matches_one: "Hay {{count}} partida guardada en este móvil.",
-    matches_other: "Hay {{count, number}} partidas guardadas en este móvil.",
-    changes: "Tus cambios están guardados en este móvil.",
+    matches_one: "Hay {{count}} partida guardada en este teléfono.",
+    matches_other: "Hay {{count, number}} partidas guardadas en este teléfono.",
+    changes: "Tus cambios están guardados en este teléfono.",
     provisional: "Las puntuaciones son provisionales.",
     rejected_one: "No se ha aceptado {{count}} cambio.",
     rejected_other: "No se han aceptado {{count, number}} cambios.",
@@ -53,13 +53,13 @@ export const sync: Translation<"sync"> = {
     deleted: "Esta liga se ha eliminado.",
     unknown: "Esta liga ya no está en tu cuenta.",
     explanation:
-      "Sigue en este móvil para que puedas exportarla, con todo lo que no se llegó a enviar.",
+      "Sigue en este teléfono para que puedas exportarla, con todo lo que no se llegó a enviar.",
     options: "Exportar o quitar",
     export: "Exportar",
     remove: "Quitar",
     removeTitle: "¿Quitar {{name}}?",
     removeMessage:
-      "Sus partidas y fotos se borrarán de este móvil, también las que no se llegaron a enviar.",
+      "Sus partidas y fotos se borrarán de este teléfono, también las que no se llegaron a enviar.",
     title: "Ligas de solo lectura",
   },
   rejectedTitle: "No aceptados",
@@ -69,7 +69,8 @@ export const sync: Translation<"sync"> = {
   fix: "Corregir",
   discard: "Descartar",
   discardTitle: "¿Descartar este cambio?",
-  discardMessage: "«{{change}}» solo está en este móvil. Si lo descartas, no se podrá recuperar.",
+  discardMessage:
+    "«{{change}}» solo está en este teléfono. Si lo descartas, no se podrá recuperar.",
   upload: {
     queued: "En espera",
     uploading: "Subiendo",
@@ -102,7 +103,7 @@ export const sync: Translation<"sync"> = {
     round: { open: "Reabrir una ronda de {{name}}", close: "Cerrar una ronda de {{name}}" },
   },
   conflict: {
-    title: "Editada en dos móviles",
+    title: "Editada en dos teléfonos",
     message: "Esta partida se cambió en dos sitios a la vez. Estás viendo la edición más reciente.",
     otherVersion: "En la otra versión",
     loading: "Buscando la otra versión",
@@ -140,7 +141,7 @@ export const sync: Translation<"sync"> = {
     edit: "{{name}} la editó",
     delete: "{{name}} la eliminó",
     restore: "{{name}} la restauró",
-    conflict: "{{name}} la editó a la vez que otro móvil",
+    conflict: "{{name}} la editó a la vez que otro teléfono",
     restoreMatch: "Restaurar partida",
     restoreVersion: "Restaurar versión anterior",
     confirmTitle: "¿Restaurar {{name}}?",
@@ -154,7 +155,7 @@ export const sync: Translation<"sync"> = {
     match: "Se ha anotado tu partida de {{game}}. Mira cómo queda tu puntuación.",
     matches: "Se han anotado {{matchCount, number}} partidas que jugaste.",
     conflict:
-      "Una partida de {{game}} se ha editado en dos móviles. Comprueba qué versión es la buena.",
+      "Una partida de {{game}} se ha editado en dos teléfonos. Comprueba qué versión es la buena.",
     seasonFinished: "{{name}} ha terminado. Mira el podio final.",
   },
 };
