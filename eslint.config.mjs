@@ -42,6 +42,12 @@ const missingHermesProperties = [
   { object: "Map", property: "groupBy" },
 ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
 
+const routerPushRestriction = {
+  object: "router",
+  property: "push",
+  message: "Use router.navigate, which opens one screen on a double tap.",
+};
+
 const restrictedSyntax = [
   { selector: "CallExpression[callee.property.name='with']", message: HERMES_MESSAGE },
   { selector: "Property[key.name='signDisplay']", message: HERMES_MESSAGE },
@@ -124,7 +130,7 @@ export default defineConfig([
       "@typescript-eslint/no-restricted-imports": ["error", { paths: rootImportRestrictions }],
       "import/no-nodejs-modules": "error",
       "no-restricted-globals": ["error", "Buffer", "document", "localStorage"],
-      "no-restricted-properties": ["error", ...missingHermesProperties],
+      "no-restricted-properties": ["error", ...missingHermesProperties, routerPushRestriction],
       "no-restricted-syntax": ["error", ...restrictedSyntax],
     },
   },

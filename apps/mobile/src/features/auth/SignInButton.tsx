@@ -7,5 +7,5 @@ import { Button } from "@/ui/Button";
 export function SignInButton(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  return <Button label={t("auth.welcome.signIn")} onPress={() => router.push("/sign-in")} />;
+  return <Button label={t("auth.welcome.signIn")} onPress={() => router.navigate("/sign-in")} />;
 }

@@ -42,7 +42,7 @@ export function WelcomeScreen(): ReactElement {
           variant="link"
           icon={Dices}
           label={t("auth.welcome.tools")}
-          onPress={() => router.push("/game-tools")}
+          onPress={() => router.navigate("/game-tools")}
         />
       </Column>
     </Screen>

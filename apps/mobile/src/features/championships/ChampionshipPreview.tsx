@@ -42,7 +42,7 @@ export function ChampionshipPreview({
   return (
     <Touchable
       onPress={() =>
-        router.push(`/league/${championship.leagueId}/championship/${championship.id}`)
+        router.navigate(`/league/${championship.leagueId}/championship/${championship.id}`)
       }
     >
       <Card isFramed={isFramed}>

@@ -43,7 +43,7 @@ export function ChampionshipsScreen(): ReactElement {
     <Button
       icon={Plus}
       label={t("championships.create")}
-      onPress={() => router.push(`/league/${league.id}/championship/new`)}
+      onPress={() => router.navigate(`/league/${league.id}/championship/new`)}
     />
   );
 
@@ -70,7 +70,7 @@ export function ChampionshipsScreen(): ReactElement {
             icon={Landmark}
             label={t("championships.seasons.history")}
             description={t("championships.seasons.count", { count: seasons.length })}
-            onPress={() => router.push(`/league/${league.id}/seasons`)}
+            onPress={() => router.navigate(`/league/${league.id}/seasons`)}
           />
         </Column>
       )}

@@ -37,7 +37,7 @@ export function PickStep({ onRead, onUndo }: PickStepProps): ReactElement {
   });
   const restoreAction = {
     label: t("importExport.restore.title"),
-    onPress: () => router.push("/restore"),
+    onPress: () => router.navigate("/restore"),
   };
 
   const footer = (

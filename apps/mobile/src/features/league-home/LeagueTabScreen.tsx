@@ -62,13 +62,13 @@ export function LeagueTabScreen({
             <IconButton
               icon={UserPlus}
               label={t("leagues.invite.action")}
-              onPress={() => router.push(`/league/${leagueId}/invite`)}
+              onPress={() => router.navigate(`/league/${leagueId}/invite`)}
             />
           )}
           <IconButton
             icon={Ellipsis}
             label={t("leagues.manage.title")}
-            onPress={() => router.push(`/league/${leagueId}/manage`)}
+            onPress={() => router.navigate(`/league/${leagueId}/manage`)}
           />
         </TopBar>
         <Row gap={2} justify="space-between" wrap={isLargeText} style={styles.titleRow}>

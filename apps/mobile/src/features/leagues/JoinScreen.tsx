@@ -48,7 +48,7 @@ export function JoinScreen({ linkedCode = "" }: { linkedCode?: string }): ReactE
       footer={
         <Button
           label={t("auth.welcome.signIn")}
-          onPress={() => router.push({ pathname: "/sign-in", params: { joinCode } })}
+          onPress={() => router.navigate({ pathname: "/sign-in", params: { joinCode } })}
         />
       }
     >

@@ -58,7 +58,7 @@ export function LeagueCard({
   const leaderText = useLeaderText(standings);
 
   return (
-    <Touchable onPress={() => router.push(`/league/${records.league.id}/standings`)}>
+    <Touchable onPress={() => router.navigate(`/league/${records.league.id}/standings`)}>
       <Card isFramed={isFramed}>
         <Row gap={3}>
           <Column fill>

@@ -46,14 +46,14 @@ export function LeagueListScreen(): ReactElement {
         <Button
           variant="secondary"
           label={t("leagues.list.join")}
-          onPress={() => router.push("/join")}
+          onPress={() => router.navigate("/join")}
         />
       )}
       <Button
         variant={hasOffer ? "secondary" : "primary"}
         icon={Plus}
         label={t("leagues.list.create")}
-        onPress={() => router.push("/create-league")}
+        onPress={() => router.navigate("/create-league")}
       />
     </ButtonRow>
   );
@@ -81,7 +81,7 @@ export function LeagueListScreen(): ReactElement {
         <Notice
           icon={Smartphone}
           message={t("leagues.list.localNotice")}
-          action={{ label: t("leagues.list.signIn"), onPress: () => router.push("/sign-in") }}
+          action={{ label: t("leagues.list.signIn"), onPress: () => router.navigate("/sign-in") }}
         />
       )}
     </Screen>

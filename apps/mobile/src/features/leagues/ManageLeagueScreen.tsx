@@ -33,7 +33,7 @@ export function ManageLeagueScreen(): ReactElement {
             icon={History}
             label={t("leagues.manage.audit")}
             description={t("leagues.manage.auditDescription")}
-            onPress={() => router.push(`/league/${id}/audit`)}
+            onPress={() => router.navigate(`/league/${id}/audit`)}
           />
         )}
         {canManage && (
@@ -41,14 +41,14 @@ export function ManageLeagueScreen(): ReactElement {
             icon={Download}
             label={t("leagues.manage.import")}
             description={t("leagues.manage.importDescription")}
-            onPress={() => router.push(`/league/${id}/import`)}
+            onPress={() => router.navigate(`/league/${id}/import`)}
           />
         )}
         <MenuRow
           icon={Upload}
           label={t("leagues.manage.export")}
           description={t("leagues.manage.exportDescription")}
-          onPress={() => router.push(`/league/${id}/export`)}
+          onPress={() => router.navigate(`/league/${id}/export`)}
         />
       </Section>
       <Section title={t("leagues.manage.leagueSection")}>
@@ -56,14 +56,14 @@ export function ManageLeagueScreen(): ReactElement {
           <MenuRow
             icon={Pencil}
             label={t("leagues.form.editTitle")}
-            onPress={() => router.push(`/league/${id}/edit`)}
+            onPress={() => router.navigate(`/league/${id}/edit`)}
           />
         )}
         {isShared && (
           <MenuRow
             icon={UserCheck}
             label={t("members.claim.action")}
-            onPress={() => router.push(`/league/${id}/claim`)}
+            onPress={() => router.navigate(`/league/${id}/claim`)}
           />
         )}
         <ExitLeagueRow />

@@ -76,7 +76,7 @@ export function MembersScreen(): ReactElement {
     );
     const selectPlayer = (): void => {
       if (hasActions) setSelectedPlayer(item);
-      else router.push(`/league/${records.league.id}/player/${resolvedId}`);
+      else router.navigate(`/league/${records.league.id}/player/${resolvedId}`);
     };
     if (item.mergedIntoId === null) {
       return <PlayerRow playerId={item.id} trailing={trailing} onPress={selectPlayer} />;

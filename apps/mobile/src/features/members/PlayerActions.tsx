@@ -55,7 +55,7 @@ export function PlayerActions({
 
   function openProfile(): void {
     onClose();
-    router.push(`/league/${player.leagueId}/player/${getPlayer(player.id).id}`);
+    router.navigate(`/league/${player.leagueId}/player/${getPlayer(player.id).id}`);
   }
 
   if (step === "merge") return <MergeGuestDialog player={player} onClose={onClose} />;

@@ -34,7 +34,7 @@ export function BadgeSheet({ progress, onClose }: BadgeSheetProps): ReactElement
 
   function openMatch(matchId: string): void {
     onClose();
-    router.push(`/league/${records.league.id}/match/${matchId}`);
+    router.navigate(`/league/${records.league.id}/match/${matchId}`);
   }
 
   return (

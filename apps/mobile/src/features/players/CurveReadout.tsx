@@ -35,7 +35,7 @@ export function CurveReadout({ point }: { point: RatingPoint }): ReactElement | 
   return (
     <Touchable
       aria-label={t("players.curve.openMatch", { description })}
-      onPress={() => router.push(`/league/${match.leagueId}/match/${match.id}`)}
+      onPress={() => router.navigate(`/league/${match.leagueId}/match/${match.id}`)}
       style={styles.readout}
     >
       <Column fill>

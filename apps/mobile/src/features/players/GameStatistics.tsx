@@ -62,7 +62,7 @@ export function GameRecordCard({ result }: { result: ScoredResult }): ReactEleme
   return (
     <Touchable
       aria-label={`${t("players.game.record")}: ${formatNumber(score)}, ${name}, ${day}`}
-      onPress={() => router.push(`/league/${match.leagueId}/match/${match.id}`)}
+      onPress={() => router.navigate(`/league/${match.leagueId}/match/${match.id}`)}
     >
       <Card isFramed>
         <Row gap={3} wrap>

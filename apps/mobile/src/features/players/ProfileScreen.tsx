@@ -37,7 +37,7 @@ export function ProfileScreen({ playerId }: { playerId: string }): ReactElement 
       <IconButton
         icon={Swords}
         label={t("players.rivalry.title")}
-        onPress={() => router.push(`/league/${leagueId}/rivalry?playerId=${profile.playerId}`)}
+        onPress={() => router.navigate(`/league/${leagueId}/rivalry?playerId=${profile.playerId}`)}
       />
     </LeagueTopBar>
   );

@@ -63,7 +63,7 @@ export function ProfileHighlights({ profile }: { profile: PlayerProfile }): Reac
         title={getGame(favouriteGame.gameId).name}
         detail={t("players.playCount", { count: favouriteGame.playCount })}
         leading={<GameTile game={getGame(favouriteGame.gameId)} size={LEADING_SIZE} />}
-        onPress={() => router.push(`/league/${leagueId}/game/${favouriteGame.gameId}`)}
+        onPress={() => router.navigate(`/league/${leagueId}/game/${favouriteGame.gameId}`)}
       />
       {toughestOpponent && (
         <HighlightRow
@@ -76,7 +76,7 @@ export function ProfileHighlights({ profile }: { profile: PlayerProfile }): Reac
           })}
           leading={<PlayerAvatar playerId={toughestOpponent.opponentId} size={LEADING_SIZE} />}
           onPress={() =>
-            router.push(
+            router.navigate(
               `/league/${leagueId}/rivalry?playerId=${playerId}&opponentId=${toughestOpponent.opponentId}`,
             )
           }
@@ -99,7 +99,7 @@ export function TitleRow({ season }: { season: Championship }): ReactElement {
           <Icon icon={Trophy} size={15} />
         </Laurel>
       }
-      onPress={() => router.push(`/league/${season.leagueId}/championship/${season.id}`)}
+      onPress={() => router.navigate(`/league/${season.leagueId}/championship/${season.id}`)}
     />
   );
 }
@@ -119,7 +119,7 @@ export function GameRecordRow({ record }: { record: PlayerGameRecord }): ReactEl
       subtitle={isRated ? t("players.profile.gameRecord", { plays, count: winCount }) : plays}
       leading={<GameTile game={game} size={LEADING_SIZE} />}
       trailing={isRated && <Text variant="smallValue">{formatPercent(winRate)}</Text>}
-      onPress={() => router.push(`/league/${leagueId}/game/${gameId}`)}
+      onPress={() => router.navigate(`/league/${leagueId}/game/${gameId}`)}
     />
   );
 }

@@ -36,7 +36,7 @@ export function RivalryGameRow({ pair, record }: RivalryGameRowProps): ReactElem
   return (
     <TouchableRow
       accessibilityLabel={`${game.name}: ${recordLabel}`}
-      onPress={() => router.push(`/league/${leagueId}/game/${record.gameId}`)}
+      onPress={() => router.navigate(`/league/${leagueId}/game/${record.gameId}`)}
     >
       <GameTile game={game} size={40} />
       <Column gap={1} fill>

@@ -60,7 +60,7 @@ export function AccountSection(): ReactElement {
         items={leagues.map(({ records: { league } }) => ({
           icon: Shield,
           label: league.name,
-          onPress: () => router.push(`/league/${league.id}/claim`),
+          onPress: () => router.navigate(`/league/${league.id}/claim`),
         }))}
       />
       <ConfirmDialog

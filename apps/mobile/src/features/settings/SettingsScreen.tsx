@@ -43,7 +43,7 @@ export function SettingsScreen(): ReactElement {
         <MenuRow
           icon={FileText}
           label={t("settings.licences")}
-          onPress={() => router.push("/licences")}
+          onPress={() => router.navigate("/licences")}
         />
       </Section>
       <Text variant="caption" color="textMuted" align="center">

@@ -43,7 +43,7 @@ function StandingRowContent({ standing }: StandingRowProps): ReactElement {
   return (
     <TouchableRow
       accessibilityLabel={labelParts.filter(Boolean).join(", ")}
-      onPress={() => router.push(`/league/${player.leagueId}/player/${player.id}`)}
+      onPress={() => router.navigate(`/league/${player.leagueId}/player/${player.id}`)}
     >
       <Text variant="smallValue" color="accentText" maxFontSizeMultiplier={1.3} style={styles.rank}>
         {rank ?? "–"}

@@ -32,7 +32,7 @@ export function StandingsPodium({ standings }: { standings: readonly Standing[] 
           ),
           accessibilityLabel: t("standings.podiumLabel", { rank: formatOrdinal(rank), name }),
           renderAvatar: (size) => <PlayerAvatar playerId={player.id} size={size} />,
-          onPress: () => router.push(`/league/${player.leagueId}/player/${player.id}`),
+          onPress: () => router.navigate(`/league/${player.leagueId}/player/${player.id}`),
         },
       ];
     });

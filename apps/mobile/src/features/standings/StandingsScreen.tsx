@@ -64,7 +64,7 @@ export function StandingsScreen(): ReactElement {
       variant="link"
       icon={ChartColumn}
       label={t("standings.openGame")}
-      onPress={() => router.push(`/league/${records.league.id}/game/${gameId}`)}
+      onPress={() => router.navigate(`/league/${records.league.id}/game/${gameId}`)}
     />
   );
 

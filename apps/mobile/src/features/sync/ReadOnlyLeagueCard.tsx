@@ -44,7 +44,7 @@ export function ReadOnlyLeagueCard({ league, reason }: ReadOnlyLeagueCardProps):
         <Button
           variant="secondary"
           label={t("sync.readOnly.export")}
-          onPress={() => router.push(`/league/${league.id}/export`)}
+          onPress={() => router.navigate(`/league/${league.id}/export`)}
         />
       </ButtonRow>
       <ConfirmDialog

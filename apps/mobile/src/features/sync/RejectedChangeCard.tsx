@@ -62,7 +62,11 @@ export function RejectedChangeCard({
           onPress={() => setIsConfirming(true)}
         />
         {fixHref && (
-          <Button variant="secondary" label={t("sync.fix")} onPress={() => router.push(fixHref)} />
+          <Button
+            variant="secondary"
+            label={t("sync.fix")}
+            onPress={() => router.navigate(fixHref)}
+          />
         )}
       </ButtonRow>
       <ConfirmDialog

@@ -27,7 +27,7 @@ export function SyncIndicator(): ReactElement {
   return (
     <Touchable
       aria-label={`${t("sync.title")}: ${status}`}
-      onPress={() => router.push("/sync")}
+      onPress={() => router.navigate("/sync")}
       style={styles.indicator}
     >
       <Icon icon={CONDITION_ICONS[condition]} size={16} color={color} />

@@ -16,7 +16,7 @@ export function SyncNotice({ leagueId }: { leagueId: string }): ReactElement | n
   const condition = useSyncCondition();
   const { dismissWarning } = useSyncActions();
   if (!view || view.isLocal) return null;
-  const openSyncScreen = (): void => router.push("/sync");
+  const openSyncScreen = (): void => router.navigate("/sync");
   const icon = CONDITION_ICONS[condition];
 
   if (view.readOnlyReason) {
@@ -26,7 +26,7 @@ export function SyncNotice({ leagueId }: { leagueId: string }): ReactElement | n
     );
   }
   if (condition === "expired") {
-    const action = { label: t("sync.signIn"), onPress: () => router.push("/sign-in") };
+    const action = { label: t("sync.signIn"), onPress: () => router.navigate("/sign-in") };
     return <Notice icon={icon} message={t("sync.summary.expired")} action={action} />;
   }
   if (view.rejectedCount > 0) {

@@ -43,7 +43,7 @@ export function SyncScreen(): ReactElement {
 
   const footer =
     condition === "local" || condition === "expired" ? (
-      <Button label={t("sync.signIn")} onPress={() => router.push("/sign-in")} />
+      <Button label={t("sync.signIn")} onPress={() => router.navigate("/sign-in")} />
     ) : (
       <Button
         label={t(

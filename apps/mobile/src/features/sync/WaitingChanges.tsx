@@ -44,7 +44,7 @@ export function WaitingChanges({ views }: { views: readonly LeagueView[] }): Rea
     return (
       <ListRow
         key={id}
-        onPress={() => router.push(`/league/${leagueId}/match/${matchId}`)}
+        onPress={() => router.navigate(`/league/${leagueId}/match/${matchId}`)}
         title={t("sync.change.photo.add", {
           name: getMatchName(view, view.matchesById.get(matchId)),
         })}

@@ -72,7 +72,7 @@ export function OwnerMenu({
           {
             icon: Pencil,
             label: t("championships.edit"),
-            onPress: () => router.push(`/league/${leagueId}/championship/${id}/edit`),
+            onPress: () => router.navigate(`/league/${leagueId}/championship/${id}/edit`),
           },
           { icon: Plus, label: t("championships.round.add"), onPress: addRound },
           status === "active" && {

@@ -19,7 +19,9 @@ export function SeasonRow({ season }: { season: Championship }): ReactElement {
   const { formatChampions } = useChampionshipText();
   const [championId] = getChampionIds(season);
   return (
-    <Touchable onPress={() => router.push(`/league/${season.leagueId}/championship/${season.id}`)}>
+    <Touchable
+      onPress={() => router.navigate(`/league/${season.leagueId}/championship/${season.id}`)}
+    >
       <Card>
         <Row gap={3}>
           <Column gap={0.5} fill>

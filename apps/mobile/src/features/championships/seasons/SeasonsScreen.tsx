@@ -55,7 +55,7 @@ function SeasonPodium({ season, isFramed }: SeasonPodiumProps): ReactElement {
   return (
     <Touchable
       aria-label={t("championships.seasons.open", { name: season.name, period, champions })}
-      onPress={() => router.push(`/league/${season.leagueId}/championship/${season.id}`)}
+      onPress={() => router.navigate(`/league/${season.leagueId}/championship/${season.id}`)}
     >
       <Card isFramed={isFramed}>
         <Column>
