@@ -1,15 +1,10 @@
-import type { Page } from "@playwright/test";
-
 import { expect, restoreSession, test } from "./support/fixtures";
+import { pressButton } from "./support/pressButton";
 import { pushDeletion, pushEdit, seedLeagueWithMatch } from "./support/revisedLeague";
 import { API_URL } from "./support/settings";
 import { completeSignIn } from "./support/signIn";
 import { pullLeague, pushChanges, signIn } from "../apps/mobile/dev/demo/apiClient";
 import { buildMatchSave } from "../apps/mobile/dev/demo/changeBuilders";
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).last().click();
-}
 
 test("another member's match appears without a refresh", async ({ page }) => {
   const { leagueId, marta, diego, match } = await seedLeagueWithMatch();

@@ -1,7 +1,7 @@
 import { createAccount } from "./support/accounts";
 import { expect, restoreSession, test } from "./support/fixtures";
 import { pushChanges } from "../apps/mobile/dev/demo/apiClient";
-import { buildLeagueScenario, repeatMatch } from "../apps/mobile/test/players/buildLeagueScenario";
+import { buildLeagueScenario, repeatMatch } from "../apps/mobile/test/support/buildLeagueScenario";
 
 const MARTA_WINS = { order: ["Marta", "Diego"] };
 

@@ -6,16 +6,13 @@ import { seedDemoLeague } from "../../apps/mobile/dev/demo/seedDemoLeague";
 import { createAccount } from "../support/accounts";
 import { seedCrowdedLeague } from "../support/crowdedLeague";
 import { configureDevice, restoreSession } from "../support/fixtures";
+import { pressButton } from "../support/pressButton";
 import { expect, test } from "../support/screenshots";
 import { API_URL } from "../support/settings";
 import { seedSmallLeague } from "../support/smallLeague";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const PHOTO_PATHS = ["apps/mobile/assets/icon.png", "apps/mobile/assets/splash-icon.png"];
-
-function pressButton(page, name) {
-  return page.getByRole("button", { name, exact: true }).last().click();
-}
 
 async function pickPhotos(page, t) {
   const chooser = page.waitForEvent("filechooser");

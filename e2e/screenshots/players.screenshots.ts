@@ -4,7 +4,7 @@ import { getChampionIds } from "@palmares/core";
 
 import { pullLeague, pushChanges } from "../../apps/mobile/dev/demo/apiClient";
 import { seedDemoLeague } from "../../apps/mobile/dev/demo/seedDemoLeague";
-import { buildLeagueScenario } from "../../apps/mobile/test/players/buildLeagueScenario";
+import { buildLeagueScenario } from "../../apps/mobile/test/support/buildLeagueScenario";
 import { createAccount } from "../support/accounts";
 import { restoreSession } from "../support/fixtures";
 import { expect, test } from "../support/screenshots";

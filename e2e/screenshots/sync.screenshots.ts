@@ -1,10 +1,9 @@
 import { pullLeague, pushChanges } from "../../apps/mobile/dev/demo/apiClient";
 import { buildGameSave, buildMatchSave } from "../../apps/mobile/dev/demo/changeBuilders";
 import { restoreSession } from "../support/fixtures";
+import { pressButton } from "../support/pressButton";
 import { pushDeletion, pushEdit, seedLeagueWithMatch } from "../support/revisedLeague";
 import { expect, test } from "../support/screenshots";
-
-const pressButton = (page, name) => page.getByRole("button", { name }).last().click();
 
 test("conflict and audit", async ({ page, t, capture }) => {
   const { leagueId, marta, match } = await seedLeagueWithMatch();

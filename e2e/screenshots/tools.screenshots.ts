@@ -4,6 +4,7 @@ import { pushChanges } from "../../apps/mobile/dev/demo/apiClient";
 import { buildGuestSave, buildLeagueCreate } from "../../apps/mobile/dev/demo/changeBuilders";
 import { createAccount } from "../support/accounts";
 import { configureDevice, restoreSession } from "../support/fixtures";
+import { pressButton } from "../support/pressButton";
 import { expect, test } from "../support/screenshots";
 
 const GUEST_NAMES = ["Diego", "Priya", "Tom", "Lucía", "Sam"];
@@ -12,10 +13,6 @@ const FULL_TABLE_NAMES = [
   ...GUEST_NAMES,
   ...["Marta", "Noor", "Íñigo", "Wei", "Bartholomew", "Ana"],
 ];
-
-async function pressButton(page, name) {
-  await page.getByRole("button", { name, exact: true }).last().click();
-}
 
 async function selectChip(page, name) {
   await page.getByRole("radio", { name, exact: true }).click();

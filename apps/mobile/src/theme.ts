@@ -22,7 +22,7 @@ const lightColors = {
 
 export type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
-export type ThemeName = "light" | "dark";
+type ThemeName = "light" | "dark";
 
 const darkColors: Colors = {
   background: "#111A2C",

@@ -1,4 +1,4 @@
 export { ApiError } from "./ApiError";
-export { type ApiClient, unwrapResponse } from "./client";
+export { unwrapResponse } from "./client";
 export { useApi } from "./context";
 export { createMultipartOptions } from "./multipart";

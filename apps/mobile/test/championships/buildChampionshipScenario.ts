@@ -8,7 +8,7 @@ import {
   buildRoundClose,
   type ChampionshipInput,
 } from "../../dev/demo/changeBuilders";
-import { buildLeagueScenario, type ScenarioMatch } from "../players/buildLeagueScenario";
+import { buildLeagueScenario, type ScenarioMatch } from "../support/buildLeagueScenario";
 
 interface ScenarioOptions extends Partial<Omit<ChampionshipInput, "rounds">> {
   /** `round` is a round number; a match without one is outside the championship. */

@@ -5,8 +5,8 @@ import {
   getStandingLabels,
   pressButtons,
 } from "./buildChampionshipScenario";
-import { buildLeagueScenario } from "../players/buildLeagueScenario";
-import { renderScenario } from "../players/renderScenario";
+import { buildLeagueScenario } from "../support/buildLeagueScenario";
+import { renderScenario } from "../support/renderScenario";
 
 const FIRST_MATCH = { order: ["Marta", "Diego", "Tom"], round: 1 };
 

@@ -5,8 +5,8 @@ import {
   getStandingLabels,
   pressButtons,
 } from "./buildChampionshipScenario";
-import { buildLeagueScenario } from "../players/buildLeagueScenario";
-import { renderScenario } from "../players/renderScenario";
+import { buildLeagueScenario } from "../support/buildLeagueScenario";
+import { renderScenario } from "../support/renderScenario";
 
 function fillField(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);

@@ -5,8 +5,8 @@ import {
   finishChampionship,
   pressButtons,
 } from "./buildChampionshipScenario";
-import { renderScenario } from "../players/renderScenario";
 import { renderApp } from "../support/renderApp";
+import { renderScenario } from "../support/renderScenario";
 
 const MATCHES = [
   { order: ["Marta", "Diego"] },

@@ -7,8 +7,8 @@ import {
 } from "./buildChampionshipScenario";
 import { InMemorySyncServer } from "../../dev/inMemorySyncServer";
 import { createFakeServices } from "../fakes/createFakeServices";
-import { renderScenario } from "../players/renderScenario";
 import { advanceTime, renderApp } from "../support/renderApp";
+import { renderScenario } from "../support/renderScenario";
 
 const SYNC_DURATION_MS = 1000;
 const matches = [{ order: ["Marta", "Tom"], round: 1 }];

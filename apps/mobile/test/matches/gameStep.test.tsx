@@ -2,10 +2,10 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { getButton, pressButtons, readStoredLeague } from "./matchScreens";
 import { createFakeServices } from "../fakes/createFakeServices";
-import { buildLeagueScenario } from "../players/buildLeagueScenario";
-import { renderScenario } from "../players/renderScenario";
+import { buildLeagueScenario } from "../support/buildLeagueScenario";
 import { respondWithJson } from "../support/createRouteFetch";
 import { advanceTime, renderApp } from "../support/renderApp";
+import { renderScenario } from "../support/renderScenario";
 
 const NO_DETAILS = { thumbnailUrl: null, minPlayers: null, maxPlayers: null };
 const ORLEANS = { catalogueId: 164928, name: "Orléans", year: 2014, ...NO_DETAILS };

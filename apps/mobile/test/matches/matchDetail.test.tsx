@@ -19,9 +19,9 @@ import {
   buildResults,
 } from "../../dev/demo/changeBuilders";
 import { createFakeServices } from "../fakes/createFakeServices";
-import { buildLeagueScenario } from "../players/buildLeagueScenario";
-import { renderScenario } from "../players/renderScenario";
+import { buildLeagueScenario } from "../support/buildLeagueScenario";
 import { advanceTime, renderApp } from "../support/renderApp";
+import { renderScenario } from "../support/renderScenario";
 
 function buildScenario() {
   const details = { durationMin: 45, utcOffsetMin: 120, note: "Close one" };

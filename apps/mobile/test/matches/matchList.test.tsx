@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { getButton, pressButtons } from "./matchScreens";
-import { buildLeagueScenario, repeatMatch } from "../players/buildLeagueScenario";
-import { renderScenario, selectOption } from "../players/renderScenario";
+import { buildLeagueScenario, repeatMatch } from "../support/buildLeagueScenario";
 import { advanceTime } from "../support/renderApp";
+import { renderScenario, selectOption } from "../support/renderScenario";
 
 const HISTORY = [
   { order: ["Marta", "Diego"], scores: [10, 8] },

@@ -5,13 +5,13 @@ import { AccountManager } from "@/sync/AccountManager";
 import { buildChampionshipSave, buildChampionshipStart } from "../../dev/demo/changeBuilders";
 import { InMemorySyncServer } from "../../dev/inMemorySyncServer";
 import { createFakeServices, type FakeServices } from "../fakes/createFakeServices";
-import { buildLeagueScenario } from "../players/buildLeagueScenario";
-import { renderScenario } from "../players/renderScenario";
+import { buildLeagueScenario } from "../support/buildLeagueScenario";
 import { advanceTime } from "../support/renderApp";
+import { renderScenario } from "../support/renderScenario";
 
 type Scenario = ReturnType<typeof buildLeagueScenario>;
 
-export const REGULARS = ["Marta", "Diego", "Priya", "Tom"];
+const REGULARS = ["Marta", "Diego", "Priya", "Tom"];
 
 export function getLeagueId({ changes }: Scenario) {
   return changes[0].leagueId;

@@ -7,10 +7,10 @@ import {
   renderOnline,
   renderResultStep,
 } from "./matchScreens";
-import { buildLeagueScenario } from "../players/buildLeagueScenario";
-import { renderScenario } from "../players/renderScenario";
+import { buildLeagueScenario } from "../support/buildLeagueScenario";
 import { respondWithJson } from "../support/createRouteFetch";
 import { advanceTime, renderApp } from "../support/renderApp";
+import { renderScenario } from "../support/renderScenario";
 
 const PAIR = ["Marta", "Diego"];
 

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { getButton, pressButtons } from "./matchScreens";
-import { buildLeagueScenario } from "../players/buildLeagueScenario";
-import { renderScenario } from "../players/renderScenario";
+import { buildLeagueScenario } from "../support/buildLeagueScenario";
+import { renderScenario } from "../support/renderScenario";
 
 const GUEST_NAMES = Array.from({ length: 40 }, (_, index) => `Guest ${index + 10}`);
 

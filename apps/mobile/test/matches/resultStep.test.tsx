@@ -10,9 +10,9 @@ import {
   renderResultStep,
 } from "./matchScreens";
 import { buildRoundClose } from "../../dev/demo/changeBuilders";
-import { buildLeagueScenario } from "../players/buildLeagueScenario";
-import { renderScenario } from "../players/renderScenario";
+import { buildLeagueScenario } from "../support/buildLeagueScenario";
 import { renderApp } from "../support/renderApp";
+import { renderScenario } from "../support/renderScenario";
 
 const PAIR = ["Marta", "Diego"];
 

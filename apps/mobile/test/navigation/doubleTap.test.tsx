@@ -1,8 +1,8 @@
 import { act } from "@testing-library/react-native";
 
 import { getButton, pressButtons } from "../matches/matchScreens";
-import { buildLeagueScenario } from "../players/buildLeagueScenario";
-import { renderScenario } from "../players/renderScenario";
+import { buildLeagueScenario } from "../support/buildLeagueScenario";
+import { renderScenario } from "../support/renderScenario";
 
 const scenario = buildLeagueScenario([{ order: ["Marta", "Diego"] }]);
 

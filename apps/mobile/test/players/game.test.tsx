@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildLeagueScenario } from "./buildLeagueScenario";
-import { renderScenario } from "./renderScenario";
+import { buildLeagueScenario } from "../support/buildLeagueScenario";
+import { renderScenario } from "../support/renderScenario";
 
 const scenario = buildLeagueScenario([
   { order: ["Marta", "Diego"] },

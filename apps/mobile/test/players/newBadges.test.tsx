@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildLeagueScenario, repeatMatch } from "./buildLeagueScenario";
-import { renderScenario } from "./renderScenario";
+import { buildLeagueScenario, repeatMatch } from "../support/buildLeagueScenario";
 import { advanceTime } from "../support/renderApp";
+import { renderScenario } from "../support/renderScenario";
 
 const scenario = buildLeagueScenario(repeatMatch(2, { order: ["Marta", "Diego"] }));
 

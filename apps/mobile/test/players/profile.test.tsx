@@ -1,7 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { buildLeagueScenario, repeatMatch, type ScenarioMatch } from "./buildLeagueScenario";
-import { renderScenario } from "./renderScenario";
+import {
+  buildLeagueScenario,
+  repeatMatch,
+  type ScenarioMatch,
+} from "../support/buildLeagueScenario";
+import { renderScenario } from "../support/renderScenario";
 
 const WIN = { order: ["Marta", "Diego"] };
 const LOSS = { order: ["Diego", "Marta"], game: "Azul" };

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildLeagueScenario } from "./buildLeagueScenario";
-import { renderScenario, selectOption } from "./renderScenario";
+import { buildLeagueScenario } from "../support/buildLeagueScenario";
+import { renderScenario, selectOption } from "../support/renderScenario";
 
 const scenario = buildLeagueScenario(
   [

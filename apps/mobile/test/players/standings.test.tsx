@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { getPeriodStart } from "@/features/standings/periods";
 
-import { buildLeagueScenario } from "./buildLeagueScenario";
-import { renderScenario, selectOption } from "./renderScenario";
+import { buildLeagueScenario } from "../support/buildLeagueScenario";
+import { renderScenario, selectOption } from "../support/renderScenario";
 
 const MARTA_WINS = { order: ["Marta", "Diego"] };
 

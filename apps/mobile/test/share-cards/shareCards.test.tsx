@@ -6,8 +6,8 @@ import {
   pressButtons,
 } from "../championships/buildChampionshipScenario";
 import { createFakeServices } from "../fakes/createFakeServices";
-import { buildLeagueScenario, type ScenarioMatch } from "../players/buildLeagueScenario";
-import { renderScenario } from "../players/renderScenario";
+import { buildLeagueScenario, type ScenarioMatch } from "../support/buildLeagueScenario";
+import { renderScenario } from "../support/renderScenario";
 
 function getNames(count: number): string[] {
   return Array.from({ length: count }, (_, index) => `Player ${index + 1}`);

@@ -15,7 +15,7 @@ import { InMemorySyncServer } from "../../dev/inMemorySyncServer";
 import { createFakeServices, type FakeServices } from "../fakes/createFakeServices";
 
 export const PLAYED_AT = "2026-06-05T19:00:00.000Z";
-export const PICKED_IMAGE = { uri: "file:///cache/photo.jpg", width: 2048, height: 1536 };
+const PICKED_IMAGE = { uri: "file:///cache/photo.jpg", width: 2048, height: 1536 };
 
 /** The changes that create a league with the owner "Marta", the guest "Tom" and the game "Catan". */
 export function buildTestLeague(name = "Friday Crew") {

@@ -9,7 +9,7 @@ export { type DecimalMark, parseNumber } from "./csv/cells";
 export { convertCsv, convertCsvInSteps } from "./csv/convertCsv";
 export { type DateOrder, parseDate } from "./csv/dates";
 export { exportCsv } from "./csv/exportCsv";
-export { COLUMN_ROLES, type ColumnRole } from "./csv/headers";
+export { COLUMN_ROLES } from "./csv/headers";
 export * from "./csv/mapping";
 export { type CsvTable, getColumnCells, MAX_COLUMN_COUNT } from "./csv/table";
 export * from "./errors";

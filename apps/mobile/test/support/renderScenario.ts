@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import type { buildLeagueScenario } from "./buildLeagueScenario";
-import { renderApp } from "../support/renderApp";
+import { renderApp } from "./renderApp";
 
 export function renderScenario(
   { leagueUrl, changes }: ReturnType<typeof buildLeagueScenario>,
