@@ -12,7 +12,16 @@ export interface ResultTally {
   podiumCounts: [number, number, number];
 }
 
+// A new match leaves the result lists of all other players identical, so their counts are reused.
+const tallyByResults = new WeakMap<readonly PlayerResult[], ResultTally>();
+
 export function tallyResults(results: readonly PlayerResult[]): ResultTally {
+  const tally = tallyByResults.get(results) ?? countResults(results);
+  tallyByResults.set(results, tally);
+  return tally;
+}
+
+function countResults(results: readonly PlayerResult[]): ResultTally {
   let matchesPlayed = 0;
   let winCount = 0;
   let secondCount = 0;
