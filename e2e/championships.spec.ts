@@ -94,8 +94,8 @@ test(
     await page.goto(`/league/${leagueId}/championships`);
     await pressButton(page, "New championship");
     await page.getByLabel("Name", { exact: true }).fill("Winter Cup");
-    await pressButton(page, "Game of round 1");
-    await pressButton(page, "Azul");
+    await pressButton(page, /^Game of round 1/);
+    await pressButton(page, /^Azul/);
     await pressButton(page, "Fewer positions");
     await pressButton(page, "Fewer positions");
     await pressButton(page, "Create championship");

@@ -23,10 +23,10 @@ test("a league with seasons", async ({ page, t, capture }) => {
   await expect(page.getByText("Winter Cup")).toBeVisible();
   await capture("championships");
 
-  await pressButton(page, t("championships.seasons.history"));
+  await pressButton(page, new RegExp(t("championships.seasons.history")));
   await capture("championships-seasons");
 
-  await pressButton(page, "Autumn Cup");
+  await pressButton(page, /Autumn Cup/);
   await capture("championships-season");
 
   await scrollToTop(page.getByRole("heading", { name: t("championships.table.final") }));
@@ -36,7 +36,7 @@ test("a league with seasons", async ({ page, t, capture }) => {
   await expect(page.getByText("Opening night")).toBeVisible();
   await capture("championships-detail");
 
-  await pressButton(page, "Birds");
+  await pressButton(page, /Birds/);
   await scrollToTop(page.getByRole("button", { name: "Heavy week" }));
   await capture("championships-round");
 
@@ -80,7 +80,7 @@ test("a first championship", async ({ page, t, capture, openDevice }) => {
   await pressButton(page, t("championships.form.roundGame", { number: 5, game: anyGame }));
   await capture("championships-form-game");
 
-  await pressButton(page, "Azul");
+  await pressButton(page, /Azul/);
   await page.getByRole("switch").click();
   await page.getByRole("button", { name: t("championships.form.moreCountedRounds") }).hover();
   await capture("championships-form-points");
@@ -110,7 +110,7 @@ test("12 players with long names in 20 rounds", async ({ page, t, capture }) => 
   await expect(page.getByText("Gran Campeonato")).toBeVisible();
   await capture("championships-crowded-list");
 
-  await pressButton(page, "Gran Campeonato");
+  await pressButton(page, /Gran Campeonato/);
   await capture("championships-crowded-detail");
 
   await page.getByRole("button", { name: "Una larguísima" }).first().click();

@@ -79,11 +79,11 @@ test("import a spreadsheet", async ({ page, t, capture }) => {
   // Slowed down to catch the import under way; its storage fills up shortly before the end.
   await page.context().setOffline(true);
   await page.evaluate(() => {
-    const { setItem } = Storage.prototype;
+    const { put } = IDBObjectStore.prototype;
     let remainingWriteCount = 13;
-    Storage.prototype.setItem = function (key, value) {
+    IDBObjectStore.prototype.put = function (value) {
       if (--remainingWriteCount < 0) throw new Error("storage is full");
-      setItem.call(this, key, value);
+      return put.call(this, value);
     };
   });
   const devTools = await page.context().newCDPSession(page);

@@ -23,11 +23,11 @@ test("leagues and members", async ({ page, t, capture }) => {
   await capture("join-invalid-code");
 
   await pressButton(page, t("common.back"));
-  await pressButton(page, "Friday Crew");
+  await pressButton(page, /Friday Crew/);
   await pressButton(page, t("leagues.invite.action"));
   await capture("invite");
 
-  await pressButton(page, "Friday Crew");
+  await pressButton(page, /Friday Crew/);
   await page.getByRole("tab", { name: t("leagues.tabs.members") }).click();
   await capture("members");
 
@@ -39,7 +39,7 @@ test("leagues and members", async ({ page, t, capture }) => {
   await pressButton(page, /^Lucía/);
   await capture("members-guest-actions");
 
-  await pressButton(page, t("members.merge.action"));
+  await pressButton(page, new RegExp(t("members.merge.action")));
   await page
     .getByRole("dialog")
     .getByRole("button", { name: /^Diego/ })

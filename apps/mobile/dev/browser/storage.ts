@@ -38,8 +38,8 @@ function createScopeStorage(
     getString: (key) => values.get(key),
     getAllKeys: () => [...values.keys()],
     set(key, value) {
-      values.set(key, value);
       commitWrite((store) => store.put({ scope, key, value }));
+      values.set(key, value);
     },
     remove: removeKey,
     clearAll: () => [...values.keys()].forEach(removeKey),
