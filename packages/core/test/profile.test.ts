@@ -3,8 +3,12 @@ import { expect, test } from "vitest";
 import { getPlayerProfile } from "../src";
 import { buildMatch, replayMatches } from "./support";
 
-function buildDuels(positions: number[]) {
-  return positions.map((position) => buildMatch({ A: position, B: 3 - position }));
+function buildDuels(positions: number[], opponentId = "B") {
+  return positions.map((position) => buildMatch({ A: position, [opponentId]: 3 - position }));
+}
+
+function buildHeadToHead(opponentId: string, winCount: number, lossCount: number) {
+  return buildDuels([...Array(winCount).fill(1), ...Array(lossCount).fill(2)], opponentId);
 }
 
 test("a player with no match has an empty profile", () => {
@@ -94,6 +98,18 @@ test("the toughest opponent has the largest lead over the player", () => {
     opponentId: "C",
     behindCount: 2,
   });
+});
+
+test("a leader's toughest opponent is the closest one, not the least played", () => {
+  const replay = replayMatches([...buildHeadToHead("B", 48, 29), ...buildHeadToHead("C", 18, 6)]);
+
+  expect(getPlayerProfile(replay, "A").toughestOpponent?.opponentId).toBe("B");
+});
+
+test("one loss does not make a tougher opponent than a long losing record", () => {
+  const replay = replayMatches([...buildHeadToHead("B", 12, 20), ...buildHeadToHead("C", 0, 1)]);
+
+  expect(getPlayerProfile(replay, "A").toughestOpponent?.opponentId).toBe("B");
 });
 
 test("an unbeaten player has no toughest opponent", () => {

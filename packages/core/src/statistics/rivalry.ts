@@ -8,6 +8,9 @@ import { getRating } from "../ratings/ratingHistory";
 import { getPlayerResults } from "../ratings/replay";
 import type { LeagueReplay, PlayerResult } from "../ratings/types";
 
+// Added to every record when opponents are compared, so that one lucky match does not decide.
+const PRIOR_TIE_COUNT = 10;
+
 /** From one player's side: how often they finished ahead of, behind or tied with the other. */
 export interface HeadToHead {
   aheadCount: number;
@@ -81,14 +84,14 @@ export function getOpponentRecords(replay: LeagueReplay, playerId: string): Oppo
 }
 
 /**
- * Among `records` whose opponent has finished ahead at least once, the one with the largest
- * `behindCount - aheadCount`. A tie goes to the earlier record.
+ * Among `records` whose opponent has finished ahead at least once, the one with the largest share
+ * of the duels. A tie goes to the earlier record.
  */
 export function findToughestOpponent(records: readonly OpponentRecord[]): OpponentRecord | null {
   let toughest: OpponentRecord | null = null;
   for (const record of records) {
     if (record.behindCount === 0) continue;
-    if (!toughest || getDeficit(record) > getDeficit(toughest)) toughest = record;
+    if (!toughest || getOpponentShare(record) > getOpponentShare(toughest)) toughest = record;
   }
   return toughest;
 }
@@ -97,8 +100,9 @@ export function getDuelCount({ aheadCount, behindCount, tiedCount }: HeadToHead)
   return aheadCount + behindCount + tiedCount;
 }
 
-function getDeficit({ aheadCount, behindCount }: HeadToHead): number {
-  return behindCount - aheadCount;
+function getOpponentShare(record: HeadToHead): number {
+  const tiedCount = record.tiedCount + PRIOR_TIE_COUNT;
+  return (record.behindCount + tiedCount / 2) / (getDuelCount(record) + PRIOR_TIE_COUNT);
 }
 
 function isDuel(result: PlayerResult, other: PlayerResult): boolean {
