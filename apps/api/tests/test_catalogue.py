@@ -2,7 +2,8 @@ import pytest
 from typer.testing import CliRunner
 
 from dev.fake_catalogue import FakeGameCatalogue
-from palmares.catalogue.postgres import POPULAR_GAME_COUNT, PostgresGameCatalogue
+from palmares.catalogue.models import POPULAR_GAME_COUNT
+from palmares.catalogue.postgres import PostgresGameCatalogue
 from palmares.cli import app as cli_app
 
 HEADER = "id,name,yearpublished,usersrated\n"

@@ -26,7 +26,22 @@ def upgrade() -> None:
         sa.Column("max_players", sa.Integer(), nullable=True),
         sa.Column("title_keys", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column(
+            "is_popular",
+            sa.Boolean(),
+            sa.Computed("popularity_rank <= 15000", persisted=True),
+            nullable=False,
+        ),
         sa.PrimaryKeyConstraint("popularity_rank", name=op.f("pk_catalogue_games")),
+    )
+    op.create_index(
+        "ix_catalogue_games_popular_search_text",
+        "catalogue_games",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_where="is_popular",
     )
     op.create_index(
         op.f("ix_catalogue_games_search_text"),
@@ -477,6 +492,13 @@ def downgrade() -> None:
         table_name="catalogue_games",
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(
+        "ix_catalogue_games_popular_search_text",
+        table_name="catalogue_games",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_where="is_popular",
     )
     op.drop_table("catalogue_games")
     op.drop_table("catalogue_attributions")

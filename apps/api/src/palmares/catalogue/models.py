@@ -1,7 +1,9 @@
-from sqlalchemy import ARRAY, Index, Text
+from sqlalchemy import ARRAY, Computed, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from palmares.models import Base
+
+POPULAR_GAME_COUNT = 15_000
 
 
 class CatalogueGameModel(Base):
@@ -13,6 +15,13 @@ class CatalogueGameModel(Base):
             "search_text",
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
+        Index(
+            "ix_catalogue_games_popular_search_text",
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+            postgresql_where="is_popular",
         ),
     )
 
@@ -28,6 +37,10 @@ class CatalogueGameModel(Base):
     # spaces for substring matches.
     title_keys: Mapped[list[str]] = mapped_column(ARRAY(Text))
     search_text: Mapped[str]
+    # A column, because for a range of ranks the planner would scan the primary key instead.
+    is_popular: Mapped[bool] = mapped_column(
+        Computed(f"popularity_rank <= {POPULAR_GAME_COUNT}", persisted=True)
+    )
 
 
 class CatalogueAttributionModel(Base):

@@ -8,23 +8,16 @@ from palmares.catalogue.schemas import CatalogueGame
 from palmares.database import Database
 from palmares.rows import read_rows
 
-POPULAR_GAME_COUNT = 3000
 GAME_LIST_ADAPTER = TypeAdapter(list[CatalogueGame])
 
-# A trigram lookup is slow for a common term, and a scan by popularity for a rare one. The planner
-# cannot tell them apart, so the query fixes the order: scan the most popular games, and use the
-# trigram index only if they do not fill the page. The inner LIMIT and MATERIALIZED keep the
-# planner from swapping either index for the other. A null pattern leaves the exact matches alone.
+# A common term matches too many rows of the full trigram index. So the query looks in the index of
+# popular games first, and in the full one only if they do not fill the page. MATERIALIZED keeps the
+# planner from scanning by popularity instead. A null pattern leaves the exact matches alone.
 SEARCH_GAMES = text(f"""
     WITH exact AS MATERIALIZED (
         SELECT popularity_rank FROM catalogue_games WHERE title_keys @> ARRAY[:key]
     ), popular AS MATERIALIZED (
-        SELECT popularity_rank
-        FROM (
-            SELECT popularity_rank, search_text FROM catalogue_games
-            ORDER BY popularity_rank LIMIT {POPULAR_GAME_COUNT}
-        ) AS popular_games
-        WHERE search_text LIKE :pattern LIMIT {MAX_RESULT_COUNT}
+        SELECT popularity_rank FROM catalogue_games WHERE search_text LIKE :pattern AND is_popular
     ), rare AS MATERIALIZED (
         SELECT popularity_rank FROM catalogue_games
         WHERE search_text LIKE :pattern AND (SELECT count(*) FROM popular) < {MAX_RESULT_COUNT}
@@ -33,7 +26,7 @@ SEARCH_GAMES = text(f"""
     FROM catalogue_games
     WHERE popularity_rank = ANY(ARRAY(
         TABLE exact
-        UNION ALL TABLE popular
+        UNION ALL (TABLE popular ORDER BY popularity_rank LIMIT {MAX_RESULT_COUNT})
         UNION ALL (TABLE rare ORDER BY popularity_rank LIMIT {MAX_RESULT_COUNT})
     ))
     ORDER BY popularity_rank IN (TABLE exact) DESC, popularity_rank
