@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { AccountManager } from "@/sync/AccountManager";
 
@@ -66,4 +66,12 @@ export async function renderOnline(scenario: Scenario, path: string, backend = c
   const rendered = await renderScenario(scenario, path, { services, account });
   await advanceTime(services, 1000);
   return { ...rendered, server, account };
+}
+
+export const PAIR = ["Marta", "Diego"];
+
+export function enterScores(scoresByName: Record<string, string>) {
+  for (const [name, text] of Object.entries(scoresByName)) {
+    fireEvent.changeText(screen.getByLabelText(`Score: ${name}`), text);
+  }
 }
