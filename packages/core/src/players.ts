@@ -7,6 +7,11 @@ export function isActiveMember(player: Player): boolean {
   return player.userId !== null && player.mergedIntoId === null && player.archivedAt === null;
 }
 
+/** Whether an import or a merge may add someone's results to this player. */
+export function canReceiveResults(player: Player): boolean {
+  return player.mergedIntoId === null && !player.isFormerMember;
+}
+
 export function getMergedIds(players: readonly Player[]): MergedIds {
   const directTargetIds = new Map<string, string>();
   for (const { id, mergedIntoId } of players) {

@@ -9,3 +9,7 @@ export interface LeagueRecords {
   photos: readonly Photo[];
   championships: readonly Championship[];
 }
+
+export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}

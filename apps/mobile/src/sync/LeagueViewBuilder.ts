@@ -1,4 +1,10 @@
-import { isActiveMember, type LeagueReplay, replayLeague, updateReplay } from "@palmares/core";
+import {
+  indexById,
+  isActiveMember,
+  type LeagueReplay,
+  replayLeague,
+  updateReplay,
+} from "@palmares/core";
 
 import type { LeagueStorage } from "@/storage/LeagueStorage";
 import type { DeviceRecord } from "@/storage/records";
@@ -22,10 +28,6 @@ function reuseArray<Item>(next: readonly Item[], previous?: readonly Item[]): re
 function reuseObject<Value extends object>(next: Value, previous: Value | undefined): Value {
   const keys = Object.keys(next) as (keyof Value)[];
   return previous && keys.every((key) => next[key] === previous[key]) ? previous : next;
-}
-
-function indexById<Row extends { id: string }>(rows: readonly Row[]): Map<string, Row> {
-  return new Map(rows.map((row) => [row.id, row]));
 }
 
 /** Builds one league's successive views. Whatever did not change keeps its identity. */

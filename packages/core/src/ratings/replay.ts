@@ -2,7 +2,7 @@ import type { Match } from "@palmares/api-schema";
 
 import { compareMatches } from "../matches";
 import { getMergedIds, resolvePlayerId, type MergedIds } from "../players";
-import type { LeagueRecords } from "../records";
+import { indexById, type LeagueRecords } from "../records";
 import { EMPTY_HISTORY, extendHistory } from "./ratingHistory";
 import type { LeagueReplay, MatchOutcome, PlayerResult, RatingHistory } from "./types";
 
@@ -87,10 +87,6 @@ function indexRecords(records: LeagueRecords, previous?: LeagueReplay): RecordIn
     mergedIds: hasSamePlayers ? previous.mergedIds : getMergedIds(records.players),
     gamesById: hasSameGames ? previous.gamesById : indexById(records.games),
   };
-}
-
-function indexById<T extends { id: string }>(records: readonly T[]): Map<string, T> {
-  return new Map(records.map((record) => [record.id, record]));
 }
 
 function areMergedIdsEqual(first: MergedIds, second: MergedIds): boolean {

@@ -3,6 +3,7 @@ import {
   createCustomGame,
   getMatchDay,
   getRecentGames,
+  indexById,
   type LeagueReplay,
   MAX_GAME_NAME_LENGTH,
   resolveLeagueGame,
@@ -106,7 +107,7 @@ function SearchResults({ replay, query, search, onSelect }: SearchResultsProps):
   const styles = useStyles();
   const leagueGames = searchGames(replay.records.games, query).slice(0, MAX_LEAGUE_GAME_COUNT);
   const catalogueGames = search.games.map((game) => resolveLeagueGame(replay, game));
-  const gamesById = new Map([...leagueGames, ...catalogueGames].map((game) => [game.id, game]));
+  const gamesById = indexById([...leagueGames, ...catalogueGames]);
   const games = sortExactTitlesFirst([...gamesById.values()], query);
 
   function describeGame({ id, year }: GameFields): string | undefined {

@@ -1,4 +1,4 @@
-import { normalizeName } from "@palmares/core";
+import { canReceiveResults, normalizeName } from "@palmares/core";
 import {
   getSourcePlayerId,
   type PlayerMapping,
@@ -38,7 +38,7 @@ function useTargets(player: SourcePlayer, mapping: PlayerMapping): Target[] {
   const { t } = useTranslation();
   const { records, playersById } = useCurrentLeague();
   const leagueTargets = useSortedPlayers()
-    .filter(({ mergedIntoId, isFormerMember }) => mergedIntoId === null && !isFormerMember)
+    .filter(canReceiveResults)
     .map(({ id, name, userId }) => ({
       id,
       name,

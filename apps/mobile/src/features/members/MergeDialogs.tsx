@@ -1,4 +1,5 @@
 import type { Player } from "@palmares/api-schema";
+import { canReceiveResults } from "@palmares/core";
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,8 +22,7 @@ export function MergeGuestDialog({ player, onClose }: PlayerDialogProps): ReactE
   const [isPicking, setIsPicking] = useState(true);
   const [target, setTarget] = useState<Player | null>(null);
   const candidates = useSortedPlayers().filter(
-    ({ id, mergedIntoId, isFormerMember }) =>
-      id !== player.id && mergedIntoId === null && !isFormerMember,
+    (candidate) => candidate.id !== player.id && canReceiveResults(candidate),
   );
 
   function selectTarget(candidate: Player): void {

@@ -1,5 +1,5 @@
 import type { Player } from "@palmares/api-schema";
-import { compareStrings, getMergedIds, resolvePlayerId } from "@palmares/core";
+import { compareStrings, getMergedIds, indexById, resolvePlayerId } from "@palmares/core";
 import type { TFunction } from "i18next";
 import { createContext, type ReactElement, type ReactNode, use, useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -31,7 +31,7 @@ function createPlayerDirectory(players: readonly Player[], t: TFunction): GetPla
       color: getIdentityColor(index),
       avatarUrl,
     }));
-  const identitiesById = new Map(identities.map((identity) => [identity.id, identity]));
+  const identitiesById = indexById(identities);
 
   return (playerId) =>
     identitiesById.get(resolvePlayerId(mergedIds, playerId)) ?? {

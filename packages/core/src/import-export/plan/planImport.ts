@@ -3,7 +3,7 @@ import {
   MAX_PLAYERS_PER_LEAGUE,
   MIN_PARTICIPANT_COUNT,
 } from "../../limits";
-import type { LeagueRecords } from "../../records";
+import { indexById, type LeagueRecords } from "../../records";
 import { createIssue, getPlayLocation, type IssueLog, type SourcePlayer } from "../history";
 import { getDayNumber, type ImportPreview, type NewPlay } from "./preview";
 import { getSourcePlayerId, type PlayerMapping } from "./suggestPlayers";
@@ -58,7 +58,7 @@ function planGuests(
   { league, players, matches }: LeagueRecords,
   { playerMapping, shouldArchiveVisitors }: ImportChoices,
 ): PlannedGuest[] {
-  const playersById = new Map(players.map((player) => [player.id, player]));
+  const playersById = indexById(players);
   const liveMatches = matches.filter(({ deletedAt }) => deletedAt === null);
   const activePlayerIds = getParticipantIds(players, liveMatches);
   const returningFlags = getReturningFlags(plays, playerMapping);

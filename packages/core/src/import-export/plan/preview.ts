@@ -7,7 +7,7 @@ import {
   MAX_NOTE_LENGTH,
   MAX_PLAYER_NAME_LENGTH,
 } from "../../limits";
-import type { LeagueRecords } from "../../records";
+import { indexById, type LeagueRecords } from "../../records";
 import {
   createIssue,
   getPlayLocation,
@@ -73,7 +73,7 @@ function getTimedPlays(plays: readonly SourcePlay[], clock: ImportClock): TimedP
 }
 
 function createMatchFinder({ league, matches }: LeagueRecords) {
-  const matchesById = new Map(matches.map((match) => [match.id, match]));
+  const matchesById = indexById(matches);
   // Deriving an id hashes the key, which a league with no imported match can do without.
   const hasImports = matches.some(({ importId }) => importId !== null);
   return ({ key, sourceMatchId }: SourcePlay): Match | undefined =>

@@ -2,7 +2,7 @@ import type { Player } from "@palmares/api-schema";
 
 import { getImportedId } from "../../ids";
 import { normalizeName } from "../../names";
-import { getMergedIds, resolvePlayerId } from "../../players";
+import { canReceiveResults, getMergedIds, resolvePlayerId } from "../../players";
 import type { LeagueRecords } from "../../records";
 import type { SourcePlayer } from "../history";
 import type { ImportPreview } from "./preview";
@@ -72,7 +72,7 @@ export function suggestPlayers(
     if (playerId) assign(player, playerId);
   }
 
-  const candidates = players.filter((player) => !player.mergedIntoId && !player.isFormerMember);
+  const candidates = players.filter(canReceiveResults);
   for (const [player, { id }] of pairByName(sourcePlayers, candidates, normalizeName)) {
     assignIfFree(player, id);
   }
